@@ -1,0 +1,1 @@
+"""Development tooling for the server. Production never imports this package."""

@@ -1,0 +1,1 @@
+FLASK_APP=runeline.app:create_command_app

@@ -1,0 +1,1 @@
+"""The shape-matching algorithm: arrays in, routes out. See docs/search.md."""

@@ -1,0 +1,1 @@
+"""The preset outlines and the rules for custom drawings."""
