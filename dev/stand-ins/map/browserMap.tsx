@@ -1,0 +1,107 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+
+import { Asset } from 'expo-asset';
+import { Map as MapLibreMap, type GeoJSONSource } from 'maplibre-gl';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import { MAX_ZOOM, MIN_ZOOM, type MapCamera } from '../../../src/geometry/camera';
+import { normalizeBearing } from '../../../src/geometry/coordinates';
+import type { MapAdapter, MapOverlay, MapViewProps } from '../../../src/platform/map';
+import { createBrowserSnapshot } from './browserSnapshot';
+
+function getCamera(map: MapLibreMap): MapCamera {
+  return {
+    center: map.getCenter().wrap().toArray(),
+    zoom: map.getZoom(),
+    bearing: normalizeBearing(map.getBearing()),
+  };
+}
+
+/** Publishes the camera and the render state as `data-` attributes for end-to-end tests. */
+function exposeState(map: MapLibreMap): void {
+  const { dataset } = map.getContainer();
+  map.on('render', () => {
+    dataset.state = 'rendering';
+  });
+  map.on('idle', () => {
+    const { center, zoom, bearing } = getCamera(map);
+    Object.assign(dataset, { state: 'idle', center: center.join(), zoom, bearing });
+  });
+}
+
+async function addImages(map: MapLibreMap, images: MapViewProps['images']): Promise<void> {
+  await Promise.all(
+    Object.entries(images).map(async ([name, assetModule]) => {
+      const { uri, width } = Asset.fromModule(assetModule);
+      const { data } = await map.loadImage(uri);
+      map.addImage(name, data, { pixelRatio: data.width / (width ?? data.width) });
+    }),
+  );
+}
+
+function Overlay({ map, id, data, layers }: MapOverlay & { map: MapLibreMap }) {
+  useEffect(() => {
+    const source = map.getSource<GeoJSONSource>(id);
+    if (source) {
+      source.setData(data);
+      return;
+    }
+    map.addSource(id, { type: 'geojson', data });
+    layers.forEach((layer) => map.addLayer(layer));
+  }, [map, id, data, layers]);
+  return null;
+}
+
+function BrowserMapView(props: MapViewProps) {
+  const { overlays, cameraMove, isInteractive } = props;
+  const containerRef = useRef<HTMLDivElement>(null);
+  const [loadedMap, setLoadedMap] = useState<MapLibreMap | null>(null);
+  const getProps = useEffectEvent(() => props);
+
+  useEffect(() => {
+    if (containerRef.current === null) return;
+    const map = new MapLibreMap({
+      ...getProps().cameraMove.camera,
+      container: containerRef.current,
+      style: getProps().mapStyle,
+      minZoom: MIN_ZOOM,
+      maxZoom: MAX_ZOOM,
+      attributionControl: false,
+      bearingSnap: 0,
+      dragRotate: false,
+      touchPitch: false,
+    });
+    map.touchZoomRotate.disableRotation();
+    map.keyboard.disableRotation();
+    exposeState(map);
+    map.on(
+      'style.load',
+      () => void addImages(map, getProps().images).then(() => setLoadedMap(map)),
+    );
+    map.on('click', ({ lngLat }) => getProps().onPress?.(lngLat.toArray()));
+    map.on('movestart', ({ originalEvent }) => originalEvent && getProps().onGestureStart());
+    map.on('moveend', () => getProps().onCameraIdle(getCamera(map)));
+    map.on('error', ({ error }) => console.warn(`Map error: ${error.message}`));
+    return () => map.remove();
+  }, []);
+
+  useEffect(() => {
+    loadedMap?.easeTo({ ...cameraMove.camera, duration: cameraMove.durationMs });
+  }, [loadedMap, cameraMove]);
+
+  return (
+    <div
+      ref={containerRef}
+      data-testid="map-canvas"
+      style={{ position: 'absolute', inset: 0, pointerEvents: isInteractive ? 'auto' : 'none' }}
+    >
+      {loadedMap &&
+        overlays.map((overlay) => <Overlay key={overlay.id} map={loadedMap} {...overlay} />)}
+    </div>
+  );
+}
+
+export const browserMap: MapAdapter = {
+  MapView: BrowserMapView,
+  createSnapshot: createBrowserSnapshot,
+};
