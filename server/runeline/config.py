@@ -1,9 +1,9 @@
 """Typed settings, read from environment variables of the same name in upper case."""
 
-from typing import Annotated, cast
+from typing import Annotated, Literal, cast
 
 from flask import current_app
-from pydantic import AfterValidator, Field, HttpUrl, SecretStr, ValidationError
+from pydantic import AfterValidator, Field, HttpUrl, NameEmail, SecretStr, ValidationError
 from pydantic_settings import BaseSettings
 
 DEVELOPMENT_DATABASE_URL = "postgresql:///runeline_dev"
@@ -32,6 +32,30 @@ class Settings(BaseSettings):
     database_url: DatabaseUrl
     secret_key: SecretStr = Field(min_length=32)
     rate_limit_enabled: bool = True
+    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
+    # The number of reverse proxies in front of the API that append to X-Forwarded-For.
+    trusted_proxy_count: int = Field(0, ge=0)
+    # Empty means that the database is Celery's broker too.
+    celery_broker_url: str = Field("", pattern=r"^((rediss?|amqps?)://.+)?$")
+    # The most jobs that the search queue and the download queue each hold.
+    search_queue_limit: int = Field(300, ge=1)
+    # The most Socket.IO connections of one API process.
+    socket_limit: int = Field(100, ge=0)
+
+    # The SMTP server that sends sign-in codes. Both TLS modes verify its certificate.
+    mail_server: str = Field(min_length=1)
+    mail_port: int = Field(587, ge=1, le=65535)
+    mail_security: Literal["starttls", "tls", "none"] = "starttls"
+    mail_username: str = ""
+    mail_password: SecretStr = SecretStr("")
+    # An address, or `Name <address>`.
+    mail_default_sender: NameEmail
+    # The timeout of each SMTP step.
+    mail_timeout_s: float = Field(8, gt=0)
+    # Limits on sent sign-in codes, which RATE_LIMIT_ENABLED does not switch off.
+    sign_in_codes_per_email_per_hour: int = Field(10, ge=1)
+    sign_in_codes_per_ip_per_hour: int = Field(60, ge=1)
+    sign_in_codes_per_hour: int = Field(2000, ge=1)
 
     overpass_url: HttpUrl
 

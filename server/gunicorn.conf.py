@@ -1,0 +1,18 @@
+"""Gunicorn reads this file from its working directory. WEB_CONCURRENCY sets the process count."""
+
+from runeline.config import load_settings
+from runeline.logs import build_log_config
+
+# Threads that stay free for HTTP requests when every socket is in use.
+REQUEST_THREAD_COUNT = 16
+
+settings = load_settings()
+
+wsgi_app = "runeline.app:create_app()"
+worker_class = "gthread"
+threads = settings.socket_limit + REQUEST_THREAD_COUNT
+# Open sockets would otherwise hold up a restart. Their clients reconnect or poll.
+graceful_timeout = 10
+logconfig_dict = build_log_config(settings.log_level)
+# Its default path is shared by every instance that the user runs.
+control_socket_disable = True

@@ -1,0 +1,38 @@
+"""Receives PostgreSQL's NOTIFY messages on a dedicated connection."""
+
+import selectors
+
+import psycopg2
+
+from runeline.database import CONNECT_TIMEOUT_S
+
+# Keep-alive probes reveal a server that vanished while the connection was only listening.
+CONNECT_ARGUMENTS = {
+    "connect_timeout": CONNECT_TIMEOUT_S,
+    "keepalives_idle": 10,
+    "keepalives_interval": 2,
+    "keepalives_count": 3,
+}
+
+
+class Listener:
+    def __init__(self, database_url: str, channel: str) -> None:
+        self.connection = psycopg2.connect(
+            database_url.replace("+psycopg2", "", 1), **CONNECT_ARGUMENTS
+        )
+        self.connection.autocommit = True
+        with self.connection.cursor() as cursor:
+            cursor.execute(f"LISTEN {channel}")
+
+    def receive_payloads(self, timeout_s: float | None) -> set[str]:
+        """Return the payloads since the last call, after waiting up to timeout_s for the first."""
+        with selectors.DefaultSelector() as selector:
+            selector.register(self.connection, selectors.EVENT_READ)
+            selector.select(timeout_s)
+        self.connection.poll()
+        payloads = {notification.payload for notification in self.connection.notifies}
+        self.connection.notifies.clear()
+        return payloads
+
+    def close(self) -> None:
+        self.connection.close()

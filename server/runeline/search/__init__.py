@@ -1,0 +1,1 @@
+"""Search jobs: HTTP views, job rows, their execution in workers, and live updates."""
