@@ -1,0 +1,1 @@
+"""The example routes that ship with the server."""

@@ -1,0 +1,1 @@
+"""Place search: GeoNames towns, and the districts, parks and streets of prepared regions."""

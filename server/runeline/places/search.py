@@ -1,0 +1,163 @@
+"""Answers a place query: a name, optionally followed by the areas that contain the place."""
+
+from collections import defaultdict
+from typing import NamedTuple
+
+from runeline.places.candidates import (
+    ROW_COUNT,
+    Candidate,
+    find_by_prefix,
+    find_by_prefixes,
+    find_surrounding_town,
+)
+from runeline.places.countries import load_country_names
+from runeline.places.grid import Position, compute_distance_km
+from runeline.places.normalization import build_key, build_word_keys
+from runeline.places.ranking import (
+    TYPO_PENALTY,
+    choose_name,
+    is_in_area,
+    score_match,
+    score_nearness,
+    score_typo_match,
+)
+from runeline.places.schemas import Place
+from runeline.places.variants import list_synonym_keys, list_typo_keys
+from runeline.schemas import Language
+
+RESULT_COUNT = 5
+# An area can single out a small place among hundreds of the same name.
+ROW_COUNT_WITH_AREA = 300
+MAX_AREA_COUNT = 3
+MAX_TRAILING_AREA_WORD_COUNT = 2
+MIN_TOWN_AREA_KEY_LENGTH = 3
+AREA_SCORE = 5.0
+TOWN_AREA_RADIUS_KM = 20
+# Above this score, which an exactly named town of 10,000 has, a typo is not considered.
+CONFIDENT_SCORE = 7.0
+# Places of one name within this distance are the same place.
+DUPLICATE_DISTANCE_KM = 6
+
+Match = tuple[float, Candidate]
+
+
+class Interpretation(NamedTuple):
+    """A query split into the word keys of a name and the keys of the areas that follow it."""
+
+    words: list[str]
+    area_keys: list[str]
+
+
+def match_name(words: list[str], position: Position | None, row_count: int) -> list[Match]:
+    return [
+        (score_match(candidate, key), candidate)
+        for key in list_synonym_keys(words)
+        for candidate in find_by_prefix(key, position, row_count)
+    ]
+
+
+def match_typos(words: list[str]) -> list[Match]:
+    typo_keys = list_typo_keys("".join(words))
+    candidates = find_by_prefixes(typo_keys) if typo_keys else []
+    return [(score_typo_match(candidate, typo_keys), candidate) for candidate in candidates]
+
+
+def locate_town(area_key: str, position: Position | None) -> Position | None:
+    """Return the position of the place that area_key most likely names."""
+    if len(area_key) < MIN_TOWN_AREA_KEY_LENGTH:
+        return None
+    matches = match_name([area_key], position, ROW_COUNT)
+    best_match = max(
+        matches, key=lambda match: match[0] + score_nearness(match[1], position), default=None
+    )
+    return best_match[1].position if best_match else None
+
+
+def match_interpretation(
+    interpretation: Interpretation, position: Position | None, has_typos: bool
+) -> list[Match]:
+    words, area_keys = interpretation
+    town_position = locate_town(area_keys[0], position) if area_keys else None
+    row_count = ROW_COUNT_WITH_AREA if area_keys else ROW_COUNT
+    matches = match_name(words, town_position or position, row_count)
+    if has_typos and all(score < CONFIDENT_SCORE for score, _ in matches):
+        matches += match_typos(words)
+
+    def score_location(candidate: Candidate) -> float:
+        area_count = sum(is_in_area(candidate, area_key) for area_key in area_keys)
+        distance_km = town_position and compute_distance_km(candidate.position, town_position)
+        if distance_km is not None and distance_km < TOWN_AREA_RADIUS_KM:
+            return AREA_SCORE * max(area_count, 1) + score_nearness(candidate, town_position)
+        return AREA_SCORE * area_count + score_nearness(candidate, position)
+
+    return [(score + score_location(candidate), candidate) for score, candidate in matches]
+
+
+def list_looser_interpretations(interpretation: Interpretation) -> list[Interpretation]:
+    """Leave out house numbers and postcodes, or read the last words as an area without a comma."""
+    words = [word for word in interpretation.words if not word[0].isdigit()]
+    is_shorter = 0 < len(words) < len(interpretation.words)
+    interpretations = [Interpretation(words, interpretation.area_keys)] if is_shorter else []
+    for word_count in range(1, min(len(words) - 1, MAX_TRAILING_AREA_WORD_COUNT) + 1):
+        area_keys = ["".join(words[-word_count:]), *interpretation.area_keys]
+        interpretations.append(Interpretation(words[:-word_count], area_keys))
+    return interpretations
+
+
+def match_query(interpretation: Interpretation, position: Position | None) -> list[Match]:
+    matches = match_interpretation(interpretation, position, has_typos=True)
+    keys = tuple(list_synonym_keys(interpretation.words))
+    if any(candidate.key.startswith(keys) for _, candidate in matches):
+        return matches
+    for looser_interpretation in list_looser_interpretations(interpretation):
+        looser_matches = match_interpretation(looser_interpretation, position, not matches)
+        # A word that is left out must be worth an area, or the typo is the better explanation.
+        matches += [(score - 2 * TYPO_PENALTY, candidate) for score, candidate in looser_matches]
+    return matches
+
+
+def select_distinct(matches: list[Match], typed_name: str) -> list[Candidate]:
+    """Return the best places, each once and with the name to show."""
+    matches_by_place: defaultdict[tuple[Position, float], list[Match]] = defaultdict(list)
+    for score, candidate in sorted(matches, key=lambda match: (-match[0], match[1].name)):
+        matches_by_place[candidate.position, candidate.size].append((score, candidate))
+    selected: list[Candidate] = []
+    for place_matches in matches_by_place.values():
+        candidate = place_matches[0][1]._replace(name=choose_name(place_matches, typed_name))
+        if not any(is_duplicate(candidate, other) for other in selected):
+            selected.append(candidate)
+        if len(selected) == RESULT_COUNT:
+            break
+    return selected
+
+
+def is_duplicate(first: Candidate, second: Candidate) -> bool:
+    return (
+        build_key(first.name) == build_key(second.name)
+        and compute_distance_km(first.position, second.position) < DUPLICATE_DISTANCE_KM
+    )
+
+
+def describe_place(candidate: Candidate, language: Language) -> Place:
+    area_name, country_code = candidate.admin1_name, candidate.country_code
+    if country_code is None and (town := find_surrounding_town(candidate.position)):
+        area_name, country_code = town.name, town.country_code
+    country_name = load_country_names(language).get(country_code or "", "")
+    return Place(
+        name=candidate.name,
+        region=", ".join(filter(None, (area_name, country_name))),
+        country_code=country_code or None,
+        lat=candidate.lat,
+        lon=candidate.lon,
+    )
+
+
+def search_places(query: str, position: Position | None, language: Language) -> list[Place]:
+    """Return the best places for query, preferring those near position."""
+    parts = [part.strip() for part in query.split(",") if build_key(part)]
+    if not parts:
+        return []
+    typed_name, *areas = parts
+    area_keys = [build_key(area) for area in areas[:MAX_AREA_COUNT]]
+    matches = match_query(Interpretation(build_word_keys(typed_name), area_keys), position)
+    return [describe_place(place, language) for place in select_distinct(matches, typed_name)]
