@@ -52,6 +52,8 @@ export interface SharedFile {
 export interface FileSharingAdapter {
   /** Resolves when the share sheet closes, also if the user cancelled it. */
   shareFile(file: SharedFile): Promise<void>;
+  /** Deletes the copies that `shareFile` left in the app's cache. */
+  deleteSharedFiles(): Promise<void>;
 }
 
 export type HapticKind = 'selection' | 'impact' | 'success' | 'error';

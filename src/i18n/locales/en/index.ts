@@ -1,0 +1,6 @@
+import common from './common.json';
+import library from './library.json';
+import map from './map.json';
+import planner from './planner.json';
+
+export const en = { common, library, map, planner };
