@@ -1,0 +1,27 @@
+import { focusManager } from '@tanstack/react-query';
+
+import type { PlatformServices } from './platform/PlatformContext';
+import { apiClient } from './services/api/client';
+import { startConnectionMonitor } from './services/api/connectionMonitor';
+import { isAppActive, subscribeToAppActivity } from './services/appActivity';
+import { restoreSettings } from './stores/settingsStore';
+
+export interface AppLifecycle {
+  /** Resolves when the stored state has been read and the first screen can render. */
+  ready: Promise<unknown>;
+  stop: () => void;
+}
+
+/** Connects the services and stores to the adapters. */
+export function initializeApp({ adapters, config }: PlatformServices): AppLifecycle {
+  apiClient.defaults.baseURL = config.apiUrl;
+  focusManager.setEventListener((setFocused) =>
+    subscribeToAppActivity(() => setFocused(isAppActive())),
+  );
+  const stopCallbacks = [startConnectionMonitor(adapters.connectivity)];
+
+  return {
+    ready: Promise.allSettled([restoreSettings(adapters.settingsStorage)]),
+    stop: () => stopCallbacks.forEach((stop) => stop()),
+  };
+}
