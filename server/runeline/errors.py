@@ -76,8 +76,8 @@ def handle_recursion_error(_error: RecursionError) -> Response:
 
 
 def init_errors(app: APIFlask) -> None:
-    app.config["HTTP_ERROR_SCHEMA"] = ErrorBody
-    app.config["VALIDATION_ERROR_SCHEMA"] = ErrorBody
+    app.config["HTTP_ERROR_SCHEMA"] = ErrorBody.model_json_schema()
+    app.config["VALIDATION_ERROR_SCHEMA"] = ErrorBody.model_json_schema()
     app.error_processor(build_error_response)
     app.register_error_handler(RecursionError, handle_recursion_error)
     for error_type in (OperationalError, InterfaceError, PoolTimeoutError):

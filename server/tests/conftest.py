@@ -39,6 +39,8 @@ def settings(database_url, setting_overrides):
     defaults = {
         "database_url": database_url,
         "secret_key": "test-secret-key-of-at-least-32-characters",
+        "mail_server": "127.0.0.1",
+        "mail_default_sender": "Runeline <sign-in@example.com>",
         "overpass_url": "http://overpass.invalid/api/interpreter",
     }
     return Settings(**defaults | setting_overrides)

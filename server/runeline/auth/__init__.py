@@ -1,0 +1,1 @@
+"""Accounts: sign-in by email code, sessions and account deletion."""

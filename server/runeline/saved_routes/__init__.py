@@ -1,0 +1,1 @@
+"""The private route collection of an account, and GPX export."""
