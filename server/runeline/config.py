@@ -58,6 +58,17 @@ class Settings(BaseSettings):
     sign_in_codes_per_hour: int = Field(2000, ge=1)
 
     overpass_url: HttpUrl
+    # An email address or URL of the operator, sent in the User-Agent.
+    overpass_contact: str = Field("", pattern=r"^[!-~]*$")
+    # The budget of all workers together for one UTC day. Megabytes count as transferred.
+    overpass_daily_request_limit: int = Field(5000, ge=0)
+    overpass_daily_limit_mb: float = Field(900, ge=0)
+    # The largest reply after decompression. Parsing needs about four times as much memory.
+    overpass_max_reply_mb: float = Field(150, gt=0)
+    # The longest time for one reply: queueing, the query's own 90 s and the transfer.
+    overpass_timeout_s: float = Field(120, gt=0)
+    # The pause after a 429 or 504. The public servers require at least 30.
+    overpass_pause_s: float = Field(30, ge=0)
 
 
 def load_settings() -> Settings:

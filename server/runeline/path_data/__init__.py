@@ -1,0 +1,1 @@
+"""Prepared and online path data. See docs/path-data.md."""

@@ -1,0 +1,82 @@
+"""Streams an OpenStreetMap extract as blocks of OPL lines, with a progress bar."""
+
+import os
+import subprocess
+import sys
+from collections.abc import Iterator
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import suppress
+from datetime import datetime
+from pathlib import Path
+from subprocess import PIPE
+from typing import IO, cast
+
+import osmium
+from tqdm import tqdm
+
+from runeline.path_data import extract_filter
+from runeline.path_data.errors import RegionImportError
+
+EXTRACT_SUFFIXES = (".osm.pbf", ".pbf", ".osm", ".osm.gz", ".osm.bz2")
+BLOCK_SIZE_BYTES = 4 * 1024 * 1024
+PROGRESS_INTERVAL_S = 0.2
+
+
+def get_extract_suffix(path: Path) -> str:
+    for suffix in EXTRACT_SUFFIXES:
+        if path.name.lower().endswith(suffix):
+            return suffix
+    raise RegionImportError(f"{path.name} must end in one of {', '.join(EXTRACT_SUFFIXES)}")
+
+
+def get_extract_format(path: Path) -> str:
+    return get_extract_suffix(path).removeprefix(".")
+
+
+def build_read_error(path: Path, cause: str) -> RegionImportError:
+    return RegionImportError(f"{path.name} is corrupt or truncated: {' '.join(cause.split())}")
+
+
+def read_data_date(path: Path) -> datetime | None:
+    """Return the replication timestamp in the extract's header, if it has one."""
+    # libosmium would take a relative path that starts with "http:" for a URL.
+    file = osmium.io.File(path.resolve(), get_extract_format(path))
+    try:
+        with osmium.io.Reader(file, osmium.osm.NOTHING) as reader:
+            timestamp = reader.header().get("osmosis_replication_timestamp")
+    except (RuntimeError, ValueError) as error:
+        raise build_read_error(path, str(error)) from None
+    return datetime.fromisoformat(timestamp) if timestamp else None
+
+
+def show_progress(process: subprocess.Popen[bytes], extract: IO[bytes]) -> None:
+    """Follow the file offset of extract, which process shares, until process ends."""
+    size = os.fstat(extract.fileno()).st_size
+    with tqdm(desc="Reading", total=size, unit="B", unit_scale=True, disable=None) as progress:
+        while process.returncode is None:
+            with suppress(subprocess.TimeoutExpired):
+                process.wait(PROGRESS_INTERVAL_S)
+            progress.update(extract.tell() - progress.n)
+
+
+def read_opl_blocks(path: Path) -> Iterator[str]:
+    """Yield the output of extract_filter in blocks of whole lines."""
+    command = [sys.executable, "-m", extract_filter.__name__, get_extract_format(path)]
+    with (
+        path.open("rb", buffering=0) as extract,
+        ThreadPoolExecutor(1) as executor,
+        subprocess.Popen(command, stdin=extract, stdout=PIPE, stderr=PIPE) as process,
+    ):
+        executor.submit(show_progress, process, extract)
+        stdout, stderr = cast(IO[bytes], process.stdout), cast(IO[bytes], process.stderr)
+        try:
+            while block := stdout.read(BLOCK_SIZE_BYTES) + stdout.readline():
+                yield block.decode(errors="replace")
+            cause = stderr.read().decode(errors="replace")
+            exit_status = process.wait()
+        finally:
+            process.kill()
+    if exit_status < 0:
+        raise RegionImportError(f"The reader of {path.name} was ended by signal {-exit_status}")
+    if exit_status > 0:
+        raise build_read_error(path, cause)
