@@ -100,6 +100,12 @@ export function focusCamera(target: MapCamera, viewport: Viewport): MapCamera {
   };
 }
 
+/** Returns `camera` zoomed by `zoomDelta` levels around the middle of the padded area. */
+export function zoomCamera(camera: MapCamera, zoomDelta: number, viewport: Viewport): MapCamera {
+  const center = getFocusCoordinate(camera, viewport);
+  return focusCamera({ ...camera, center, zoom: camera.zoom + zoomDelta }, viewport);
+}
+
 /**
  * Returns the closest camera at `bearing` that shows all `coordinates` within the padded area.
  *

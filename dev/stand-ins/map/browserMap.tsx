@@ -1,7 +1,12 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 
 import { Asset } from 'expo-asset';
-import { Map as MapLibreMap, type GeoJSONSource } from 'maplibre-gl';
+import {
+  Map as MapLibreMap,
+  type AddLayerObject,
+  type GeoJSONSource,
+  type StyleSpecification,
+} from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { MAX_ZOOM, MIN_ZOOM, type MapCamera } from '../../../src/geometry/camera';
@@ -47,7 +52,7 @@ function Overlay({ map, id, data, layers }: MapOverlay & { map: MapLibreMap }) {
       return;
     }
     map.addSource(id, { type: 'geojson', data });
-    layers.forEach((layer) => map.addLayer(layer));
+    layers.forEach((layer) => map.addLayer(layer as AddLayerObject));
   }, [map, id, data, layers]);
   return null;
 }
@@ -63,7 +68,8 @@ function BrowserMapView(props: MapViewProps) {
     const map = new MapLibreMap({
       ...getProps().cameraMove.camera,
       container: containerRef.current,
-      style: getProps().mapStyle,
+      // maplibre-gl ships the types of an earlier release of the same style specification.
+      style: getProps().mapStyle as StyleSpecification,
       minZoom: MIN_ZOOM,
       maxZoom: MAX_ZOOM,
       attributionControl: false,

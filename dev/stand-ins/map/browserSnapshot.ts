@@ -1,4 +1,4 @@
-import { Map as MapLibreMap } from 'maplibre-gl';
+import { Map as MapLibreMap, type StyleSpecification } from 'maplibre-gl';
 
 import type { MapSnapshotRequest } from '../../../src/platform/map';
 
@@ -11,7 +11,7 @@ async function renderSnapshot({ mapStyle, camera, width, height }: MapSnapshotRe
   const map = new MapLibreMap({
     ...camera,
     container,
-    style: mapStyle,
+    style: mapStyle as StyleSpecification,
     interactive: false,
     attributionControl: false,
     fadeDuration: 0,

@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getFinishDistanceM } from '../../geometry/routeLine';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { RouteView } from '../../services/routes/routeView';
+import { fontFamilies, spacing } from '../../theme';
+import { AppText, Chip } from '../common';
+
+/** Lines may break between facts, but not before a separator. */
+const SEPARATOR = '\u00A0· ';
+
+/** The route's figures, and what a runner will meet on it. Unknown and zero values are omitted. */
+export function RouteFacts({ route }: { route: RouteView }) {
+  const { t } = useTranslation('map');
+  const { formatKm, formatSpokenKm, formatMeters, formatPercent } = useFormatters();
+  const { distanceKm, deviationPct, details, coordinates, kind } = route;
+
+  const deviation = t('route.deviation', { percent: formatPercent(deviationPct) });
+  const figures = [formatKm(distanceKm), deviation];
+  const spokenFigures = [formatSpokenKm(distanceKm), deviation];
+  if (details) {
+    figures.push(t('route.match', { score: details.score }));
+    spokenFigures.push(t('route.spokenMatch', { score: details.score }));
+  }
+
+  function describeDistance(
+    key: 'startsAway' | 'endsAway' | 'steps' | 'tunnels' | 'mainRoads',
+    distanceM: number | null | undefined,
+  ) {
+    if (!distanceM || distanceM < 1) return null;
+    return t(`route.${key}`, { distance: formatMeters(distanceM) });
+  }
+
+  const notes = [
+    describeDistance('startsAway', details?.startDistanceM),
+    describeDistance('endsAway', getFinishDistanceM(coordinates)),
+    details && t('route.turns', { count: details.turnCount }),
+    describeDistance('steps', details?.stepsM),
+    describeDistance('tunnels', details?.tunnelM),
+    describeDistance('mainRoads', details?.mainRoadM),
+  ].filter((note) => note !== null);
+
+  return (
+    <View style={styles.facts}>
+      <AppText variant="detail" aria-label={spokenFigures.join(', ')} style={styles.figures}>
+        {figures.join(SEPARATOR)}
+      </AppText>
+      {notes.length > 0 && (
+        <AppText variant="detail" color="secondaryText" aria-label={notes.join(', ')}>
+          {notes.join(SEPARATOR)}
+        </AppText>
+      )}
+      {kind === 'example' && (
+        <View style={styles.chip}>
+          <Chip tone="caution" icon="footsteps-outline" label={t('route.notTested')} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { gap: 2 },
+  figures: { fontFamily: fontFamilies.semiBold },
+  chip: { marginTop: spacing.xs },
+});
