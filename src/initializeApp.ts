@@ -4,6 +4,7 @@ import type { PlatformServices } from './platform/PlatformContext';
 import { apiClient } from './services/api/client';
 import { startConnectionMonitor } from './services/api/connectionMonitor';
 import { isAppActive, subscribeToAppActivity } from './services/appActivity';
+import { startAuth } from './services/auth/startAuth';
 import { restoreSettings } from './stores/settingsStore';
 
 export interface AppLifecycle {
@@ -18,10 +19,11 @@ export function initializeApp({ adapters, config }: PlatformServices): AppLifecy
   focusManager.setEventListener((setFocused) =>
     subscribeToAppActivity(() => setFocused(isAppActive())),
   );
-  const stopCallbacks = [startConnectionMonitor(adapters.connectivity)];
+  const auth = startAuth(adapters);
+  const stopCallbacks = [startConnectionMonitor(adapters.connectivity), auth.stop];
 
   return {
-    ready: Promise.allSettled([restoreSettings(adapters.settingsStorage)]),
+    ready: Promise.allSettled([restoreSettings(adapters.settingsStorage), auth.ready]),
     stop: () => stopCallbacks.forEach((stop) => stop()),
   };
 }

@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 
+import { useSignInPrompt } from '../hooks/useSignInPrompt';
 import { DrawScreen } from '../screens/DrawScreen';
 import { MyRoutesScreen } from '../screens/MyRoutesScreen';
 import { ResultsScreen } from '../screens/ResultsScreen';
@@ -27,16 +28,20 @@ const MODAL_OPTIONS: NativeStackNavigationOptions = {
   gestureDirection: 'vertical',
 };
 
+// From iOS 26 a swipe anywhere goes back, which would compete with the slider and the canvas.
+const DRAG_OPTIONS: NativeStackNavigationOptions = { fullScreenGestureEnabled: false };
+
 export function RootNavigator() {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  useSignInPrompt();
 
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="ShapePicker" component={ShapePickerScreen} />
-        <Stack.Screen name="Draw" component={DrawScreen} />
+        <Stack.Screen name="ShapePicker" component={ShapePickerScreen} options={DRAG_OPTIONS} />
+        <Stack.Screen name="Draw" component={DrawScreen} options={DRAG_OPTIONS} />
         <Stack.Screen name="Results" component={ResultsScreen} />
         <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
         <Stack.Screen name="ManageRoutes" component={MyRoutesScreen} />

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { RouteView } from '../services/routes/routeView';
+import type { SignInReason } from '../stores/signInPromptStore';
 
 export type TabParamList = {
   Map: undefined;
@@ -12,13 +13,15 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  ShapePicker: undefined;
+  /** `section` is scrolled into view. */
+  ShapePicker: { section: 'shape' | 'distance' } | undefined;
   Draw: undefined;
   Results: undefined;
   RouteDetail: { route: RouteView };
-  SignIn: undefined;
+  /** Opened by `requestSignIn`, never directly. */
+  SignIn: { reason: SignInReason };
   /** My routes, pushed above a route so that Back returns to it. */
-  ManageRoutes: undefined;
+  ManageRoutes: { pendingRouteName: string };
 };
 
 export type RootStackScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

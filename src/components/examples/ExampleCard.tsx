@@ -1,0 +1,82 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ExampleRoute } from '../../hooks/useExamples';
+import { useFormatters } from '../../hooks/useFormatters';
+import { createThemedStyles, radii, spacing } from '../../theme';
+import { AppText, Chip, PressableScale } from '../common';
+import { RouteDrawing } from '../route/RouteDrawing';
+
+const DRAWING_ASPECT_RATIO = 16 / 10;
+
+interface ExampleCardProps {
+  example: ExampleRoute;
+  width: number;
+  onOpen: (example: ExampleRoute) => void;
+}
+
+export const ExampleCard = memo(function ExampleCard({ example, width, onOpen }: ExampleCardProps) {
+  const { t } = useTranslation(['library', 'common']);
+  const styles = useStyles();
+  const { formatKm, formatSpokenKm } = useFormatters();
+  const { name, town, motifId, distanceKm } = example;
+  const motifName = t(`common:motifs.${motifId}`);
+  const label = [name, town, motifName, formatSpokenKm(distanceKm), t('examples.notTested')];
+  const drawingWidth = width - 2 * spacing.xs;
+
+  return (
+    <PressableScale
+      testID="example"
+      aria-label={label.join(', ')}
+      onPress={() => onOpen(example)}
+      style={[styles.card, { width }]}
+    >
+      <View style={styles.drawing}>
+        <RouteDrawing
+          coordinates={example.coordinates}
+          bearing={example.uprightBearing}
+          width={drawingWidth}
+          height={Math.round(drawingWidth / DRAWING_ASPECT_RATIO)}
+          padding={spacing.xl}
+          strokeWidth={4}
+          hasCasing
+        />
+      </View>
+      <View style={styles.texts}>
+        <AppText variant="headline" numberOfLines={2}>
+          {name}
+        </AppText>
+        <View style={styles.facts}>
+          <AppText variant="detail" color="secondaryText">
+            {`${motifName} · ${formatKm(distanceKm)}`}
+          </AppText>
+          <Chip tone="caution" label={t('examples.notTested')} />
+        </View>
+      </View>
+    </PressableScale>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  card: {
+    padding: spacing.xs,
+    backgroundColor: colors.cardFill,
+    borderRadius: radii.card,
+    borderCurve: 'continuous',
+  },
+  drawing: {
+    backgroundColor: colors.landFill,
+    borderRadius: radii.field,
+    borderCurve: 'continuous',
+  },
+  texts: { gap: spacing.xs, padding: spacing.md },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+}));
