@@ -5,6 +5,7 @@ export * from './Chip';
 export * from './ConfirmDialog';
 export * from './Dialog';
 export * from './GlassPanel';
+export { Grid } from './Grid';
 export * from './Icon';
 export * from './IconButton';
 export * from './InlineError';

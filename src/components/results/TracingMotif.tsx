@@ -1,0 +1,86 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  cancelAnimation,
+  Easing,
+  interpolate,
+  useAnimatedProps,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
+
+import type { UnitPoint } from '../../geometry/motifs';
+import { measureLength, type Point } from '../../geometry/stroke/polyline';
+import { useReduceMotion } from '../../hooks/useReduceMotion';
+import { useTheme } from '../../theme';
+import { MotifDrawing } from '../common';
+
+const STROKE_WIDTH = 6;
+const CYCLE_DURATION_MS = 2400;
+/** The line is complete at this point of a cycle, and then fades. */
+const TRACE_END = 0.8;
+
+const AnimatedPath = Animated.createAnimatedComponent(Path);
+
+interface TracingMotifProps {
+  points: readonly UnitPoint[];
+  size: number;
+  /** Shows only the grey outline. */
+  isPaused: boolean;
+}
+
+function RepeatingTrace({ points, size }: Omit<TracingMotifProps, 'isPaused'>) {
+  const { colors } = useTheme();
+  const cycle = useSharedValue(0);
+  const scaleUnit = (unit: number) => STROKE_WIDTH / 2 + unit * (size - STROKE_WIDTH);
+  const linePoints = points.map(([x, y]): Point => [scaleUnit(x), scaleUnit(y)]);
+  const length = measureLength(linePoints);
+
+  useEffect(() => {
+    const timing = { duration: CYCLE_DURATION_MS, easing: Easing.inOut(Easing.sin) };
+    cycle.set(withRepeat(withTiming(1, timing), -1));
+    return () => cancelAnimation(cycle);
+  }, [cycle]);
+
+  const animatedProps = useAnimatedProps(() => ({
+    strokeDashoffset: interpolate(cycle.get(), [0, TRACE_END, 1], [length, 0, 0]),
+    strokeOpacity: interpolate(cycle.get(), [0, TRACE_END, 1], [1, 1, 0]),
+  }));
+
+  return (
+    <Svg width={size} height={size} testID="repeating-trace">
+      <AnimatedPath
+        d={`M${linePoints.join('L')}`}
+        fill="none"
+        stroke={colors.routeStroke}
+        strokeWidth={STROKE_WIDTH}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+        strokeDasharray={[length, length]}
+        animatedProps={animatedProps}
+      />
+    </Svg>
+  );
+}
+
+/** The shape being searched for, traced again and again. Reduce Motion shows it finished. */
+export function TracingMotif({ points, size, isPaused }: TracingMotifProps) {
+  const isMotionReduced = useReduceMotion();
+  return (
+    <View aria-hidden>
+      <MotifDrawing
+        points={points}
+        size={size}
+        strokeWidth={STROKE_WIDTH}
+        color={isMotionReduced && !isPaused ? 'routeStroke' : 'separatorStroke'}
+      />
+      {!isMotionReduced && !isPaused && (
+        <View style={StyleSheet.absoluteFill}>
+          <RepeatingTrace points={points} size={size} />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,96 @@
+import { View } from 'react-native';
+
+import type { UnitPoint } from '../../geometry/motifs';
+import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { AppText, Icon, MotifDrawing, PressableScale } from '../common';
+
+const DRAWING_SIZE = 56;
+const PENCIL_SIZE = 28;
+const BORDER_WIDTH = 2;
+const BADGE_SIZE = 20;
+
+interface MotifTileProps {
+  label: string;
+  /** Null gives the dashed tile that leads to the canvas. */
+  points: readonly UnitPoint[] | null;
+  isSelected: boolean;
+  /** Pressing the tile opens its drawing. */
+  editHint?: string;
+  onPress: () => void;
+}
+
+export function MotifTile({ label, points, isSelected, editHint, onPress }: MotifTileProps) {
+  const styles = useStyles();
+  const labelColor = isSelected ? 'primaryText' : 'secondaryText';
+
+  return (
+    <PressableScale
+      role={points ? 'radio' : 'button'}
+      aria-label={label}
+      aria-checked={points ? isSelected : undefined}
+      accessibilityHint={editHint}
+      onPress={onPress}
+      style={[styles.tile, !points && styles.emptyTile, isSelected && styles.selectedTile]}
+    >
+      {points ? (
+        <MotifDrawing
+          points={points}
+          size={DRAWING_SIZE}
+          color={isSelected ? 'routeStroke' : 'inputBorder'}
+        />
+      ) : (
+        <View style={styles.pencil}>
+          <Icon name="pencil-outline" color="accentColor" size={PENCIL_SIZE} />
+        </View>
+      )}
+      <AppText variant="caption" color={points ? labelColor : 'accentColor'} align="center">
+        {label}
+      </AppText>
+      {isSelected && (
+        <View style={styles.checkmark}>
+          <Icon name="checkmark" color="onAccentText" size={BADGE_SIZE - 6} />
+        </View>
+      )}
+      {editHint && (
+        <View style={styles.editIcon}>
+          <Icon name="pencil-outline" color="accentColor" size={sizes.smallIcon} />
+        </View>
+      )}
+    </PressableScale>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: spacing.xs + 2,
+    paddingTop: spacing.md - BORDER_WIDTH,
+    paddingBottom: spacing.sm - BORDER_WIDTH,
+    paddingHorizontal: spacing.xs - BORDER_WIDTH,
+    borderRadius: radii.card,
+    borderCurve: 'continuous',
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.cardFill,
+    backgroundColor: colors.cardFill,
+  },
+  selectedTile: { borderColor: colors.accentColor },
+  emptyTile: {
+    borderStyle: 'dashed',
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.screenFill,
+  },
+  pencil: { height: DRAWING_SIZE, justifyContent: 'center' },
+  checkmark: {
+    position: 'absolute',
+    top: spacing.xs,
+    right: spacing.xs,
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: BADGE_SIZE / 2,
+    backgroundColor: colors.accentColor,
+  },
+  editIcon: { position: 'absolute', top: spacing.xs + 2, left: spacing.xs + 2 },
+}));
