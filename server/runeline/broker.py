@@ -7,6 +7,7 @@ import psycopg2
 from celery import Celery
 from flask import Flask, current_app
 from kombu.exceptions import KombuError
+from kombu.transport import TRANSPORT_ALIASES
 from kombu.transport.sqlalchemy import Transport
 from sqlalchemy import text
 from sqlalchemy.exc import SQLAlchemyError
@@ -49,6 +50,9 @@ class ListeningTransport(Transport):  # type: ignore[misc]
             raise
 
 
+TRANSPORT_ALIASES["listening-sqla"] = f"{__name__}:ListeningTransport"
+
+
 def build_broker_config(settings: Settings) -> dict[str, object]:
     if settings.celery_broker_url:
         return {
@@ -59,7 +63,7 @@ def build_broker_config(settings: Settings) -> dict[str, object]:
         }
     return {
         "broker_write_url": f"sqla+{settings.database_url}",
-        "broker_read_url": f"{__name__}.ListeningTransport+{settings.database_url}",
+        "broker_read_url": f"listening-sqla+{settings.database_url}",
         "broker_transport_options": {
             "pool_pre_ping": True,
             # Job rows survive the loss of a message, so its commit need not wait for the disk.

@@ -11,12 +11,12 @@ from runeline.database import db
 from runeline.errors import ApiError
 from runeline.matching.extent import compute_max_distance_km, compute_search_radius_m
 from runeline.motifs.outlines import get_outline
+from runeline.path_data.online_tiles import MAX_ONLINE_RADIUS_M, is_area_cached
 from runeline.path_data.regions import is_start_prepared
 from runeline.search.job_store import count_jobs, find_job
 from runeline.search.models import Job, QueueName
 from runeline.search.schemas import SearchRequest
 
-MAX_ONLINE_RADIUS_M = 5000.0
 QUEUE_RETRY_AFTER_S = 30
 
 
@@ -40,7 +40,8 @@ def build_queued_state(queue: QueueName) -> dict[str, object]:
 
 def choose_initial_state(request: SearchRequest) -> dict[str, object]:
     """Return the columns of a new job. What needs no search is answered without a worker."""
-    if is_start_prepared(request.start.lat, request.start.lon):
+    lat, lon = request.start.lat, request.start.lon
+    if is_start_prepared(lat, lon):
         return {"source": "prepared", **build_queued_state("search")}
     if request.mode == "roads":
         return {"status": "unsupported"}
@@ -54,7 +55,8 @@ def choose_initial_state(request: SearchRequest) -> dict[str, object]:
             # Rounded down, so that a search for the reported distance is accepted.
             "max_distance_km": math.floor(max_distance_km),
         }
-    return {"source": "online", **build_queued_state("download")}
+    is_cached = is_area_cached(lat, lon, compute_online_radius_m(request))
+    return {"source": "online", **build_queued_state("search" if is_cached else "download")}
 
 
 def insert_job(request: SearchRequest, state: dict[str, object]) -> Job:

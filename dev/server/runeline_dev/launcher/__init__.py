@@ -1,0 +1,1 @@
+"""Starts and stops everything behind `npm run dev`."""

@@ -1,0 +1,14 @@
+#!/bin/sh
+# Runs the development launcher with the server's own Python. `--help` lists its options.
+set -eu
+
+root=$(cd "$(dirname "$0")/../.." && pwd)
+python="$root/server/.venv/bin/python"
+
+if [ ! -x "$python" ]; then
+  echo "The server's packages are missing. Run \`poetry -C server install\` first." >&2
+  exit 1
+fi
+
+export PYTHONPATH="$root/dev/server" PYTHONUNBUFFERED=1
+exec "$python" -m runeline_dev.launcher "$@"
