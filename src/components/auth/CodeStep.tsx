@@ -6,7 +6,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { CodeField } from './CodeField';
 import { ResendButton } from './ResendButton';
 import { SignInHeading } from './SignInHeading';
-import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFocusAfterTransition } from '../../hooks/useFocusAfterTransition';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -38,7 +38,7 @@ export function CodeStep({ sentCode, resending, onChangeEmail, onSignedIn }: Cod
   const verification = useVerifyCode(sentCode.email);
   const inputRef = useRef<TextInput>(null);
   useFocusAfterTransition(inputRef);
-  useAndroidBackButton(onChangeEmail);
+  useAndroidBack(true, onChangeEmail);
   useAnnouncement(resending.isSuccess ? t('signIn.codeResent') : t('signIn.codeTitle'));
 
   const form = useForm({ defaultValues: { code: '' }, reValidateMode: 'onSubmit' });

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCountdown } from '../../hooks/useCountdown';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { formatDuration } from '../../i18n/formatDuration';
 import { Button } from '../common';
 
 interface ResendButtonProps {
@@ -10,15 +11,11 @@ interface ResendButtonProps {
   onPress: () => void;
 }
 
-function formatMinutesAndSeconds(durationS: number): string {
-  return `${Math.floor(durationS / 60)}:${String(durationS % 60).padStart(2, '0')}`;
-}
-
 export function ResendButton({ resendAtMs, isBusy, onPress }: ResendButtonProps) {
   const { t } = useTranslation('library');
   const isOnline = useIsOnline();
   const remainingS = useCountdown(resendAtMs);
-  const time = formatMinutesAndSeconds(remainingS);
+  const time = formatDuration(remainingS);
 
   return (
     <Button
