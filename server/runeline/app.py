@@ -12,6 +12,7 @@ from runeline.broker import init_broker
 from runeline.config import CommandSettings, Settings, load_settings
 from runeline.database import init_database
 from runeline.errors import init_errors
+from runeline.examples.commands import examples_cli
 from runeline.examples.views import blueprint as examples_blueprint
 from runeline.health import blueprint as health_blueprint
 from runeline.logs import init_access_log
@@ -35,6 +36,7 @@ def create_command_app(database_url: str | None = None) -> APIFlask:
     init_database(app, database_url or CommandSettings().database_url)
     init_errors(app)
     app.register_blueprint(examples_blueprint)
+    app.cli.add_command(examples_cli)
     app.register_blueprint(places_blueprint)
     app.cli.add_command(places_cli)
     app.register_blueprint(auth_blueprint)

@@ -1,9 +1,11 @@
-"""An example route, as it is stored and served."""
+"""Example routes as they are selected, stored and served."""
 
 from typing import Literal
 
+from pydantic import NonNegativeInt
+
 from runeline.motifs.outlines import PresetMotifId
-from runeline.schemas import ApiModel, Bearing, Coordinate, Mode, TargetKm
+from runeline.schemas import ApiModel, Bearing, Coordinate, Latitude, Longitude, Mode, TargetKm
 
 
 class ExampleRoute(ApiModel):
@@ -17,3 +19,25 @@ class ExampleRoute(ApiModel):
     mode: Mode
     upright_bearing: Bearing
     checked_visually: Literal[True]
+
+
+class ExampleCollection(ApiModel):
+    """The content of routes.json."""
+
+    attribution: str = "© OpenStreetMap contributors, https://www.openstreetmap.org/copyright"
+    license: str = "https://opendatacommons.org/licenses/odbl/1-0/"
+    routes: list[ExampleRoute]
+
+
+class ExampleSelection(ApiModel):
+    """An entry of selection.json: a search, and which of its suggestions is the example."""
+
+    id: str
+    town: str
+    name: str
+    motif_id: PresetMotifId
+    lat: Latitude
+    lon: Longitude
+    target_km: TargetKm
+    mode: Mode
+    suggestion_index: NonNegativeInt
