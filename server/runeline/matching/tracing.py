@@ -1,0 +1,152 @@
+"""Turns a placement into a walk: first on the thinned graph, then on the streets along it."""
+
+import math
+
+import numpy as np
+
+from runeline.arrays import BoolArray, IndexArray, PointArray
+from runeline.matching.graph import Graph
+from runeline.matching.kernels import compile_kernel, square_norm
+from runeline.matching.placement import Placement
+from runeline.matching.preferences import WAY_COSTS
+from runeline.matching.routing import Walk, Weights, follow_guide
+from runeline.matching.template import Guide, Template
+from runeline.matching.thinning import ThinnedGraph
+from runeline.matching.walks import erase_small_loops, extract_lap
+
+# A closed outline is followed for a lap and this much more, from one of several starts.
+LAP_OVERLAP = 0.25
+LAP_START_COUNT = 5
+START_RADIUS = 0.15
+START_NODE_COUNT = 8
+MIN_WALK_NODE_COUNT = 3
+
+
+class Router:
+    """Routes on one graph, and owns the scratch space for it."""
+
+    def __init__(self, graph: Graph, template: Template) -> None:
+        self._graph = graph
+        self._lap_index_count = len(template.guide.points) if template.is_closed else 0
+        self._settled_indices = np.full(len(graph.targets) + len(graph.points) + 1, -1, np.int32)
+        self._positions = np.zeros(len(graph.points), np.int32)
+
+    def find_walk(
+        self,
+        guide: Guide,
+        placement: Placement,
+        weights: Weights,
+        start_nodes: IndexArray,
+        is_allowed: BoolArray,
+    ) -> Walk | None:
+        walk = follow_guide(
+            self._graph,
+            guide,
+            placement,
+            weights,
+            WAY_COSTS,
+            start_nodes,
+            is_allowed,
+            self._settled_indices,
+        )
+        walk = erase_small_loops(walk, guide, self._positions)
+        if self._lap_index_count:
+            walk = extract_lap(walk, self._lap_index_count)
+        return walk if len(walk.nodes) >= MIN_WALK_NODE_COUNT else None
+
+
+class Tracer:
+    """Traces one outline at any placement. lap_start picks where a closed outline begins."""
+
+    def __init__(self, streets: Graph, thinned: ThinnedGraph, template: Template) -> None:
+        self._thinned = thinned
+        self._guides = build_lap_guides(template)
+        self._thinned_router = Router(thinned.graph, template)
+        self._street_router = Router(streets, template)
+        self._linked_nodes = np.flatnonzero(np.diff(thinned.graph.first_edges)).astype(np.int32)
+        self._is_cluster_allowed = np.ones(len(thinned.graph.points), np.bool_)
+        self._is_in_corridor = np.zeros(len(streets.points), np.bool_)
+
+    def trace_thinned(self, placement: Placement, weights: Weights, lap_start: int) -> Walk | None:
+        guide = self._guides[lap_start % len(self._guides)]
+        start_nodes = self._find_start_clusters(guide, placement, self._linked_nodes)
+        return self._thinned_router.find_walk(
+            guide, placement, weights, start_nodes, self._is_cluster_allowed
+        )
+
+    def trace_streets(
+        self, thinned_walk: Walk, placement: Placement, weights: Weights, lap_start: int
+    ) -> Walk | None:
+        """Route on the streets within the clusters that thinned_walk passes.
+
+        That corridor keeps the router from going up one pavement and back down the other.
+        """
+        thinned, guide = self._thinned, self._guides[lap_start % len(self._guides)]
+        start_clusters = self._find_start_clusters(guide, placement, np.sort(thinned_walk.nodes))
+        corridor = list_members(thinned.first_members, thinned.members, thinned_walk.nodes)
+        self._is_in_corridor[corridor] = True
+        walk = self._street_router.find_walk(
+            guide, placement, weights, thinned.centre_nodes[start_clusters], self._is_in_corridor
+        )
+        self._is_in_corridor[corridor] = False
+        return walk
+
+    def _find_start_clusters(
+        self, guide: Guide, placement: Placement, clusters: IndexArray
+    ) -> IndexArray:
+        start_point = placement.factor * guide.points[0] + placement.offset
+        radius_m = START_RADIUS * abs(placement.factor)
+        return find_nearest_nodes(self._thinned.graph.points, clusters, start_point, radius_m)
+
+
+def build_lap_guides(template: Template) -> list[Guide]:
+    guide = template.guide
+    if not template.is_closed:
+        return [guide]
+    count = len(guide.points)
+    guides = []
+    for lap_start in range(LAP_START_COUNT):
+        first_index = lap_start * count // LAP_START_COUNT
+        order = (first_index + np.arange(math.ceil(count * (1 + LAP_OVERLAP)))) % count
+        arrays = guide.points, guide.tangents, guide.weights, guide.is_looped
+        points, tangents, weights, is_looped = arrays
+        guides.append(
+            Guide(points[order], tangents[order], weights[order], is_looped[order], guide.spacing)
+        )
+    return guides
+
+
+@compile_kernel
+def find_nearest_nodes(
+    points: PointArray, nodes: IndexArray, centre: complex, radius_m: float
+) -> IndexArray:
+    """Return the nearest of nodes within radius_m of centre. nodes run from south to north."""
+    low, high = 0, len(nodes)
+    while low < high:
+        middle = (low + high) // 2
+        if points[nodes[middle]].imag < centre.imag - radius_m:
+            low = middle + 1
+        else:
+            high = middle
+    nearest_nodes = np.full(START_NODE_COUNT, -1, np.int32)
+    squared_distances = np.full(START_NODE_COUNT, radius_m * radius_m)
+    farthest_slot = 0
+    for node in nodes[low:]:
+        if points[node].imag > centre.imag + radius_m:
+            break
+        squared_distance = square_norm(points[node] - centre)
+        if squared_distance < squared_distances[farthest_slot]:
+            nearest_nodes[farthest_slot], squared_distances[farthest_slot] = node, squared_distance
+            farthest_slot = int(squared_distances.argmax())
+    return nearest_nodes[nearest_nodes >= 0]
+
+
+@compile_kernel
+def list_members(first_members: IndexArray, members: IndexArray, clusters: IndexArray) -> IndexArray:
+    nodes = np.empty((first_members[clusters + 1] - first_members[clusters]).sum(), np.int32)
+    count = 0
+    for cluster in clusters:
+        for slot in range(first_members[cluster], first_members[cluster + 1]):
+            nodes[count] = members[slot]
+            count += 1
+    return nodes
