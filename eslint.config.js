@@ -39,14 +39,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
-      'import/order': [
-        'error',
-        {
-          groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
-          'newlines-between': 'always',
-          alphabetize: { order: 'asc', caseInsensitive: true },
-        },
-      ],
+      'import/order': ['error', { groups: ['builtin', 'external', 'parent', 'sibling', 'index'] }],
       // These repeat TypeScript's own checks, and parse every imported package to do so.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
@@ -71,6 +64,14 @@ module.exports = defineConfig([
         'error',
         { allowInterfaces: 'with-single-extends' },
       ],
+    },
+  },
+  {
+    files: ['{src,dev}/**/*.{ts,tsx}'],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/no-deprecated': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
     },
   },
   {

@@ -52,28 +52,44 @@ export function SegmentedControl<Value extends string>({
       aria-label={label}
       style={[variant === 'filled' && styles.filledTrack, !isHugeText && styles.row, style]}
     >
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        const color = isSelected ? 'accentColor' : 'secondaryText';
-        return (
-          <PressableScale
-            key={option.value}
-            role="radio"
-            aria-label={option.label}
-            aria-checked={isSelected}
-            onPress={() => selectValue(option.value)}
-            style={[styles.segment, !isHugeText && styles.rowSegment]}
-          >
-            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
-              {option.icon && <Icon name={option.icon} color={color} size={sizes.smallIcon} />}
-              <AppText variant="detail" color={color} align="center" style={styles.label}>
-                {option.label}
-              </AppText>
-            </View>
-          </PressableScale>
-        );
-      })}
+      {options.map((option) => (
+        <Segment
+          key={option.value}
+          option={option}
+          isSelected={option.value === value}
+          onPress={() => selectValue(option.value)}
+          style={!isHugeText && styles.rowSegment}
+        />
+      ))}
     </Track>
+  );
+}
+
+interface SegmentProps {
+  option: SegmentOption<string>;
+  isSelected: boolean;
+  onPress: () => void;
+  style: StyleProp<ViewStyle>;
+}
+
+function Segment({ option, isSelected, onPress, style }: SegmentProps) {
+  const styles = useStyles();
+  const color = isSelected ? 'accentColor' : 'secondaryText';
+  return (
+    <PressableScale
+      role="radio"
+      aria-label={option.label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.segment, style]}
+    >
+      <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+        {option.icon && <Icon name={option.icon} color={color} size={sizes.smallIcon} />}
+        <AppText variant="detail" color={color} align="center" style={styles.label}>
+          {option.label}
+        </AppText>
+      </View>
+    </PressableScale>
   );
 }
 
