@@ -5,6 +5,7 @@ import path from 'node:path';
 import { chromium } from '@playwright/test';
 
 import { mapColors, type MapColors } from '../src/theme/mapColors';
+import { findChromium } from './findChromium';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../assets/map');
 const PIXEL_RATIOS = [1, 3];
@@ -66,7 +67,7 @@ function collectSvgs(): [name: string, svg: string][] {
 }
 
 async function renderImages(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: '/usr/bin/chromium' });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   for (const pixelRatio of PIXEL_RATIOS) {
     const page = await browser.newPage({ deviceScaleFactor: pixelRatio });
     const suffix = pixelRatio === 1 ? '' : `@${pixelRatio}x`;

@@ -1,8 +1,14 @@
-import axios from 'axios';
+import { create } from 'axios';
 
 import type { MapSource } from '../../platform/map';
 
-const PROBE_TIMEOUT_MS = 10_000;
+/** Separate from the API client, whose failures mean that the app is offline. */
+export const tileClient = create({
+  timeout: 10_000,
+  responseType: 'arraybuffer',
+  // 404 is the answer for a tile without features.
+  validateStatus: (status) => status < 300 || status === 404,
+});
 
 /**
  * Requests one tile of the Arctic Ocean to learn whether the source serves tiles at all.
@@ -12,12 +18,7 @@ const PROBE_TIMEOUT_MS = 10_000;
 export async function probeTileSource({ tileUrl, maxZoom }: MapSource): Promise<boolean> {
   const url = tileUrl.replace('{z}', String(maxZoom)).replace('{x}', '0').replace('{y}', '0');
   try {
-    await axios.get(url, {
-      timeout: PROBE_TIMEOUT_MS,
-      responseType: 'arraybuffer',
-      // 404 is the answer for a tile without features.
-      validateStatus: (status) => status < 300 || status === 404,
-    });
+    await tileClient.get(url);
     return true;
   } catch {
     return false;
