@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
 
-import { useHaptics } from './useHaptics';
 import type { UnitPoint } from '../geometry/motifs';
 import { isStrokeClosed } from '../geometry/stroke/closure';
 import { fitOutline, isOutlineClosed } from '../geometry/stroke/outline';
 import { scalePoints, type Point } from '../geometry/stroke/polyline';
+import { useHaptics } from './useHaptics';
 
 /** The touches of one continuous line, as fractions of the canvas. */
 type Strokes = UnitPoint[][];

@@ -1,9 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { useHasTimePassed } from './useHasTimePassed';
-import { useIsAppActive } from './useIsAppActive';
-import { useIsOnline } from './useIsOnline';
 import { useAppConfig } from '../platform/PlatformContext';
 import { subscribeToJob } from '../services/search/jobSocket';
 import type { SearchRequest } from '../services/search/searchJob';
@@ -16,6 +13,9 @@ import {
 } from '../services/search/searchQuery';
 import { createSearchRequest } from '../services/search/searchRequest';
 import { getSearchState, type SearchState } from '../services/search/searchState';
+import { useIsOnline } from './useIsOnline';
+import { useIsAppActive } from './useIsAppActive';
+import { useHasTimePassed } from './useHasTimePassed';
 
 export interface Search {
   request: SearchRequest;

@@ -5,13 +5,13 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle, G, Path, Polyline } from 'react-native-svg';
 
-import { CanvasBackdrop } from './CanvasBackdrop';
 import { CLOSING_RADIUS_PT } from '../../geometry/stroke/closure';
 import type { Point } from '../../geometry/stroke/polyline';
 import type { Drawing } from '../../hooks/useDrawing';
 import { useStepDrawing } from '../../hooks/useStepDrawing';
 import { useStrokeGesture } from '../../hooks/useStrokeGesture';
 import { createThemedStyles, radii, useTheme } from '../../theme';
+import { CanvasBackdrop } from './CanvasBackdrop';
 
 const STROKE_WIDTH = 5;
 const START_DOT_RADIUS = 7;

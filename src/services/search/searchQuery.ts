@@ -2,9 +2,9 @@
 
 import { queryOptions, type QueryClient } from '@tanstack/react-query';
 
-import { isJobActive, isJobAhead, type SearchJob, type SearchRequest } from './searchJob';
 import { ApiError } from '../api/apiError';
 import { requestApi } from '../api/client';
+import { isJobActive, isJobAhead, type SearchJob, type SearchRequest } from './searchJob';
 
 export const POLL_INTERVAL_MS = 3000;
 export const SLOW_SEARCH_MS = 180_000;

@@ -1,6 +1,6 @@
+import { ApiError } from '../api/apiError';
 import type { Alternative, SearchJob, Suggestion } from './searchJob';
 import { hasTimedOut, isSearchPending, type SearchQueryState } from './searchQuery';
-import { ApiError } from '../api/apiError';
 
 export type WaitingPhase = 'queued' | 'preparing' | 'searching' | 'searchingOnline' | 'offline';
 
