@@ -1,5 +1,7 @@
 """Gunicorn reads this file from its working directory. WEB_CONCURRENCY sets the process count."""
 
+import gc
+
 from runeline.config import load_settings
 from runeline.logs import build_log_config
 
@@ -16,3 +18,8 @@ graceful_timeout = 10
 logconfig_dict = build_log_config(settings.log_level)
 # Its default path is shared by every instance that the user runs.
 control_socket_disable = True
+
+
+def post_worker_init(_worker: object) -> None:
+    """Exempt the loaded modules from garbage collection, whose full pass would pause requests."""
+    gc.freeze()

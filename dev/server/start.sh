@@ -10,5 +10,7 @@ if [ ! -x "$python" ]; then
   exit 1
 fi
 
+# Six processes import the same packages, which takes three times as long without cached bytecode.
+unset PYTHONDONTWRITEBYTECODE
 export PYTHONPATH="$root/dev/server" PYTHONUNBUFFERED=1
 exec "$python" -m runeline_dev.launcher "$@"

@@ -32,7 +32,7 @@ class Settings(BaseSettings):
     database_url: DatabaseUrl
     secret_key: SecretStr = Field(min_length=32)
     rate_limit_enabled: bool = True
-    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
+    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
     # The number of reverse proxies in front of the API that append to X-Forwarded-For.
     trusted_proxy_count: int = Field(0, ge=0)
     # Empty means that the database is Celery's broker too.

@@ -1,5 +1,6 @@
 """Configures the Celery application of a worker process."""
 
+import gc
 import logging.config
 from collections.abc import Callable
 from functools import partial
@@ -34,6 +35,7 @@ def create_worker(app: Flask, queue: str) -> Celery:
         worker_pool="solo",
         worker_prefetch_multiplier=1,
         worker_enable_remote_control=False,
+        worker_cancel_long_running_tasks_on_connection_loss=True,
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
     )
@@ -51,6 +53,8 @@ def create_job_worker(app: Flask, queue: QueueName, step: JobStep) -> Celery:
     def run_queued_jobs() -> None:
         runner.run_queued_jobs()
 
+    # A full garbage collection of the loaded modules would add tens of milliseconds to a job.
+    connect_signal(signals.worker_ready, gc.freeze)
     connect_signal(signals.worker_shutting_down, runner.stop)
     return celery
 

@@ -5,7 +5,6 @@ import socket
 from pathlib import Path
 
 from sqlalchemy import URL, NullPool, create_engine, make_url
-from sqlalchemy.dialects import postgresql
 from sqlalchemy.exc import DBAPIError
 
 from runeline.database import CONNECT_TIMEOUT_S
@@ -48,7 +47,7 @@ def create_database_if_missing(database_url: str) -> None:
 
 
 def create_database(url: URL) -> None:
-    name = postgresql.dialect().identifier_preparer.quote(url.database or "")
+    name = create_engine(url).dialect.identifier_preparer.quote(url.database or "")
     try:
         # template0 allows UTF-8 on a cluster that was initialised with another encoding.
         statement = f"CREATE DATABASE {name} TEMPLATE template0 ENCODING 'UTF8'"
