@@ -2,9 +2,10 @@
 
 from http import HTTPStatus
 from itertools import islice
+from typing import NoReturn
 
 from apiflask import APIFlask, HTTPError
-from flask import Response, current_app, jsonify
+from flask import Request, Response, current_app, jsonify
 from pydantic import Field
 from sqlalchemy.exc import InterfaceError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
@@ -43,6 +44,16 @@ class ApiError(HTTPError):
         self.code = code
 
 
+class JsonRequest(Request):
+    """A request that says why its body could not be parsed."""
+
+    def on_json_loading_failed(self, e: ValueError | None) -> NoReturn:
+        # A body without Content-Length is cut off at the limit instead of being refused.
+        if len(self.get_data()) == self.max_content_length:
+            raise HTTPError(413)
+        raise HTTPError(400, "The body is not valid JSON")
+
+
 def build_error_body(error: HTTPError) -> ErrorBody:
     message = error.message or HTTPStatus(error.status_code).phrase
     if isinstance(error, ApiError):
@@ -78,6 +89,7 @@ def handle_recursion_error(_error: RecursionError) -> Response:
 def init_errors(app: APIFlask) -> None:
     app.config["HTTP_ERROR_SCHEMA"] = ErrorBody.model_json_schema()
     app.config["VALIDATION_ERROR_SCHEMA"] = ErrorBody.model_json_schema()
+    app.request_class = JsonRequest
     app.error_processor(build_error_response)
     app.register_error_handler(RecursionError, handle_recursion_error)
     for error_type in (OperationalError, InterfaceError, PoolTimeoutError):

@@ -2,7 +2,7 @@
 
 from typing import Annotated, Literal
 
-from pydantic import BaseModel, ConfigDict, Field
+from pydantic import BaseModel, ConfigDict, Field, Strict
 from pydantic.alias_generators import to_camel
 
 MIN_TARGET_KM = 2
@@ -10,7 +10,7 @@ MAX_TARGET_KM = 42
 
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
-Coordinate = tuple[Longitude, Latitude]
+Coordinate = tuple[Annotated[Longitude, Strict()], Annotated[Latitude, Strict()]]
 TargetKm = Annotated[float, Field(ge=MIN_TARGET_KM, le=MAX_TARGET_KM)]
 Bearing = Annotated[float, Field(ge=0, le=360)]
 Mode = Literal["roads", "roads_trails"]

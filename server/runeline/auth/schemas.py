@@ -17,6 +17,9 @@ MAX_EMAIL_LENGTH = 254
 def normalise_email(email: str) -> str:
     """Return the bare address in lower case with an IDNA domain. Dots and plus tags are kept."""
     address = validate_email(email.strip(), check_deliverability=False, allow_smtputf8=False)
+    if "=?" in address.local_part:
+        # Some mail servers decode it as an RFC 2047 word, and so deliver to another address.
+        raise ValueError("email must not contain '=?'")
     return f"{address.local_part}@{address.ascii_domain}".lower()
 
 

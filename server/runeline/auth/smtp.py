@@ -4,6 +4,7 @@ import smtplib
 import ssl
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
+from email.utils import make_msgid
 from threading import BoundedSemaphore
 
 from flask import Flask, current_app
@@ -59,10 +60,13 @@ def hold_send_slot() -> Iterator[None]:
 
 
 def send_message(message: Message) -> None:
+    # The default id ends in this machine's host name, which spam filters penalise.
+    sender_domain = get_settings().mail_default_sender.email.rpartition("@")[2]
+    message.msgId = make_msgid(domain=sender_domain)
     try:
         with VerifiedConnection(current_app.extensions["mail"]) as connection:
             connection.send(message)
-    except OSError as error:
+    except (OSError, UnicodeError) as error:
         # The text of an SMTP error can hold the recipient's address, which must stay out of logs.
         current_app.logger.error("Mail not sent: %s", type(error).__name__)
         raise MailUnavailableError() from None

@@ -1,8 +1,9 @@
 """Encodes sessions as JSON Web Tokens, and resolves a request's token to its session."""
 
 import uuid
+from collections.abc import Callable
 from datetime import UTC, datetime, timedelta
-from typing import cast
+from typing import TypeVar, cast
 
 from flask import Flask, Response
 from flask_jwt_extended import (
@@ -10,6 +11,7 @@ from flask_jwt_extended import (
     create_access_token,
     create_refresh_token,
     get_current_user,
+    jwt_required,
 )
 
 from runeline.auth.models import UserSession
@@ -27,6 +29,7 @@ SECURITY_SCHEMES = {
 }
 
 Claims = dict[str, object]
+View = TypeVar("View", bound=Callable[..., object])
 
 
 class UnauthorizedError(ApiError):
@@ -57,8 +60,16 @@ def load_session(_header: Claims, claims: Claims) -> UserSession | None:
     return session if session and session.expires_at > datetime.now(UTC) else None
 
 
+def require_access_token(view: View) -> View:
+    return cast(View, jwt_required()(view))
+
+
+def require_refresh_token(view: View) -> View:
+    return cast(View, jwt_required(refresh=True)(view))
+
+
 def get_current_session() -> UserSession:
-    """Return the session of the request's token, in a view under `jwt_required`."""
+    """Return the session of the request's token, in a view that requires one."""
     return cast(UserSession, get_current_user())
 
 

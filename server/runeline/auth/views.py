@@ -3,7 +3,7 @@
 import uuid
 
 from apiflask import APIBlueprint, EmptySchema
-from flask_jwt_extended import get_jwt, jwt_required
+from flask_jwt_extended import get_jwt
 
 from runeline.auth.codes import consume_code, issue_code
 from runeline.auth.schemas import CodeRequest, CodeVerification, SessionBody
@@ -17,6 +17,8 @@ from runeline.auth.tokens import (
     create_session_body,
     forbid_caching,
     get_current_session,
+    require_access_token,
+    require_refresh_token,
 )
 from runeline.auth.users import delete_user, get_or_create_user
 from runeline.database import db
@@ -57,7 +59,7 @@ def verify_code(json_data: CodeVerification) -> SessionBody:
 
 
 @blueprint.post("/auth/refresh")
-@jwt_required(refresh=True)
+@require_refresh_token
 @blueprint.output(SessionBody)
 @blueprint.doc(security=REFRESH_TOKEN)
 def refresh_session() -> SessionBody:
@@ -69,7 +71,7 @@ def refresh_session() -> SessionBody:
 
 
 @blueprint.post("/auth/logout")
-@jwt_required(refresh=True)
+@require_refresh_token
 @blueprint.output(EmptySchema, 204)
 @blueprint.doc(security=REFRESH_TOKEN)
 def end_session() -> str:
@@ -80,7 +82,7 @@ def end_session() -> str:
 
 
 @blueprint.delete("/account")
-@jwt_required()
+@require_access_token
 @blueprint.output(EmptySchema, 204)
 @blueprint.doc(security=ACCESS_TOKEN)
 def delete_account() -> str:

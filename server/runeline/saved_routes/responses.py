@@ -1,18 +1,19 @@
-"""Serialises saved routes without parsing their coordinates."""
+"""Builds the responses of the saved-route and GPX endpoints."""
 
 from collections.abc import Sequence
 
 import orjson
 from flask import Response, request
-from werkzeug.http import generate_etag
+from isal import igzip
 
+from runeline.responses import build_conditional_response
 from runeline.saved_routes.gpx import GPX_MEDIA_TYPE, build_content_disposition, build_gpx
 from runeline.saved_routes.models import SavedRoute
 from runeline.saved_routes.schemas import SavedRouteSummary
 
 
 def serialise_route(route: SavedRoute) -> dict[str, object]:
-    """Return the fields of `SavedRouteBody`, for orjson."""
+    """Return the fields of `SavedRouteBody` for orjson, without parsing the coordinates."""
     summary = SavedRouteSummary.model_validate(route).model_dump(mode="json", by_alias=True)
     return summary | {"coordinates": orjson.Fragment(route.coordinates_json)}
 
@@ -22,12 +23,12 @@ def build_route_response(route: SavedRoute, status_code: int = 200) -> Response:
 
 
 def build_list_response(routes: Sequence[SavedRoute]) -> Response:
-    """Return the routes with an ETag, or 304 when the request's If-None-Match has that ETag."""
     body = orjson.dumps([serialise_route(route) for route in routes])
-    response = Response(body, mimetype="application/json")
-    # A weak ETag is the same for the plain and the compressed body.
-    response.set_etag(generate_etag(body), weak=True)
-    response.make_conditional(request)
+    response = build_conditional_response(body)
+    if response.status_code == 200 and request.accept_encodings["gzip"]:
+        # A full list exceeds 1 MB, which ISA-L compresses three times as fast as Flask-Compress.
+        response.set_data(igzip.compress(body))
+        response.content_encoding = "gzip"
     return response
 
 

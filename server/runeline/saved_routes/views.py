@@ -5,9 +5,13 @@ import uuid
 import orjson
 from apiflask import APIBlueprint, EmptySchema, FileSchema
 from flask import Response
-from flask_jwt_extended import jwt_required
 
-from runeline.auth.tokens import ACCESS_TOKEN, forbid_caching, get_current_session
+from runeline.auth.tokens import (
+    ACCESS_TOKEN,
+    forbid_caching,
+    get_current_session,
+    require_access_token,
+)
 from runeline.database import db
 from runeline.saved_routes import store
 from runeline.saved_routes.gpx import GPX_MEDIA_TYPE
@@ -24,16 +28,16 @@ blueprint.after_request(forbid_caching)
 
 
 @blueprint.get("/routes")
-@jwt_required()
-@blueprint.output(list[SavedRouteBody])
-@blueprint.doc(security=ACCESS_TOKEN, responses={304: {"description": "The ETag still matches"}})
+@require_access_token
+@blueprint.output(list[SavedRouteBody])  # type: ignore[arg-type]
+@blueprint.doc(security=ACCESS_TOKEN, responses={304: "The ETag still matches"})
 def list_routes() -> Response:
     """List the account's routes, newest first."""
     return build_list_response(store.list_routes(get_current_session().user_id))
 
 
 @blueprint.post("/routes")
-@jwt_required()
+@require_access_token
 @blueprint.input(NewRoute)
 @blueprint.output(SavedRouteBody, 201)
 @blueprint.doc(
@@ -50,7 +54,7 @@ def create_route(json_data: NewRoute) -> Response:
 
 
 @blueprint.patch("/routes/<uuid:id>")
-@jwt_required()
+@require_access_token
 @blueprint.input(RouteRename)
 @blueprint.output(SavedRouteBody)
 @blueprint.doc(security=ACCESS_TOKEN)
@@ -63,7 +67,7 @@ def rename_route(id: uuid.UUID, json_data: RouteRename) -> Response:  # noqa: A0
 
 
 @blueprint.delete("/routes/<uuid:id>")
-@jwt_required()
+@require_access_token
 @blueprint.output(EmptySchema, 204)
 @blueprint.doc(security=ACCESS_TOKEN)
 def delete_route(id: uuid.UUID) -> str:  # noqa: A002
@@ -74,7 +78,7 @@ def delete_route(id: uuid.UUID) -> str:  # noqa: A002
 
 
 @blueprint.get("/routes/<uuid:id>/gpx")
-@jwt_required()
+@require_access_token
 @blueprint.output(FileSchema(), content_type=GPX_MEDIA_TYPE)
 @blueprint.doc(security=ACCESS_TOKEN)
 def export_saved_route(id: uuid.UUID) -> Response:  # noqa: A002
@@ -84,7 +88,7 @@ def export_saved_route(id: uuid.UUID) -> Response:  # noqa: A002
 
 
 @blueprint.post("/gpx")
-@jwt_required()
+@require_access_token
 @blueprint.input(GpxRequest)
 @blueprint.output(FileSchema(), content_type=GPX_MEDIA_TYPE)
 @blueprint.doc(security=ACCESS_TOKEN)
