@@ -34,16 +34,20 @@ def setting_overrides():
     return {}
 
 
-@pytest.fixture
-def settings(database_url, setting_overrides):
-    defaults = {
+@pytest.fixture(scope="session")
+def default_setting_values(database_url):
+    return {
         "database_url": database_url,
         "secret_key": "test-secret-key-of-at-least-32-characters",
         "mail_server": "127.0.0.1",
         "mail_default_sender": "Runeline <sign-in@example.com>",
         "overpass_url": "http://overpass.invalid/api/interpreter",
     }
-    return Settings(**defaults | setting_overrides)
+
+
+@pytest.fixture
+def settings(default_setting_values, setting_overrides):
+    return Settings(**default_setting_values | setting_overrides)
 
 
 @pytest.fixture
