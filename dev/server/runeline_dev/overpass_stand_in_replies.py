@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from typing import Literal, NamedTuple
 
 from runeline.path_data.grid import Box
-from runeline_dev.generated_streets import Street, generate_streets, has_locked_gate
+from runeline_dev.generated_streets import Junction, Street, generate_streets, has_locked_gate
 
 Behaviour = Literal[
     "streets",
@@ -43,7 +43,7 @@ class Reply(NamedTuple):
 def build_elements(streets: Iterable[Street]) -> list[dict[str, object]]:
     """Return the ways and then the tagged nodes, in the order of the production query."""
     elements: list[dict[str, object]] = []
-    junctions = set()
+    junctions: set[Junction] = set()
     for street in streets:
         junctions.update(street.junctions)
         elements.append(

@@ -25,7 +25,7 @@ def convert_geojson_to_extract(geojson_path: Path, extract_path: Path) -> None:
     collection = json.loads(geojson_path.read_bytes())
     node_ids: dict[tuple[float, ...], int] = {}
     node_tags = {}
-    ways = []
+    ways: list[osmium.osm.mutable.Way] = []
     for feature in collection["features"]:
         geometry, tags = feature["geometry"], feature["properties"]
         if geometry["type"] == "Point":

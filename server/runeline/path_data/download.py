@@ -48,18 +48,22 @@ def download_missing_cells(lat: float, lon: float, radius_m: float) -> None:
     store_online_tiles(list_cells_in_box(box), segments, data_date)
 
 
+def check_pause() -> bool:
+    """Return whether requests are paused. Raise if the pause is too long to wait for."""
+    pause_s = overpass_usage.get_remaining_pause_s()
+    if pause_s > MAX_AWAITED_PAUSE_S:
+        raise DownloadError("unavailable", f"Overpass asked to wait {pause_s:.0f} s more")
+    return pause_s > 0
+
+
 def fill_cache(lat: float, lon: float, radius_m: float, is_abandoned: Event) -> None:
     """Return when the area is cached, by this caller or another, or when is_abandoned is set."""
     attempt_count = 0
-    while not is_abandoned.is_set():
+    while not is_abandoned.is_set() and not is_area_cached(lat, lon, radius_m):
+        # Only the holder of the lock takes a second connection, so waiters cannot exhaust the pool.
         with overpass_usage.try_request_lock() as has_lock:
-            # Read after taking the lock, to see the tiles and the pause of its previous holder.
-            if is_area_cached(lat, lon, radius_m):
-                return None
-            pause_s = overpass_usage.get_remaining_pause_s()
-            if pause_s > MAX_AWAITED_PAUSE_S:
-                raise DownloadError("unavailable", f"Overpass asked to wait {pause_s:.0f} s more")
-            if has_lock and pause_s == 0:
+            # The previous holder may have cached the area or begun a pause a moment ago.
+            if has_lock and not is_area_cached(lat, lon, radius_m) and not check_pause():
                 attempt_count += 1
                 try:
                     download_missing_cells(lat, lon, radius_m)

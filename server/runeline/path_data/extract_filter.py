@@ -1,26 +1,22 @@
 """A process that reduces the extract on standard input to OPL text on standard output.
 
-The output holds the nodes and ways that the import looks at, with the location of every node of a
-way. No object passes through the interpreter. As a process of its own, the filter runs in parallel
-with the parser and returns the memory of its location index when it ends.
+Arguments: the input format, then the comma-separated tag keys of the nodes and of the ways to keep.
+Each way is written with the locations of its nodes. No object passes through the interpreter. As a
+process of its own, the filter runs in parallel with the parser and returns the memory of its
+location index when it ends.
 """
 
 import sys
 
 import osmium
 
-from runeline.path_data.access import NODE_ACCESS_KEYS
-
-# The keys leisure and place are for the place index.
-WAY_KEYS = ("highway", "leisure")
-NODE_KEYS = (*NODE_ACCESS_KEYS, "place")
 OUTPUT_FORMAT = "opl,add_metadata=false,locations_on_ways=true"
 
 
-def filter_extract(input_format: str) -> None:
-    way_filter = osmium.filter.KeyFilter(*WAY_KEYS)
+def filter_extract(input_format: str, node_keys: list[str], way_keys: list[str]) -> None:
+    way_filter = osmium.filter.KeyFilter(*way_keys)
     way_filter.enable_for(osmium.osm.WAY)
-    node_filter = osmium.filter.KeyFilter(*NODE_KEYS)
+    node_filter = osmium.filter.KeyFilter(*node_keys)
     node_filter.enable_for(osmium.osm.NODE)
     # An unnamed temporary file with 16 bytes for each node, which the kernel may page out.
     location_index = osmium.index.create_map("sparse_file_array")
@@ -36,6 +32,6 @@ def filter_extract(input_format: str) -> None:
 
 if __name__ == "__main__":
     try:
-        filter_extract(sys.argv[1])
+        filter_extract(sys.argv[1], sys.argv[2].split(","), sys.argv[3].split(","))
     except (RuntimeError, ValueError, osmium.InvalidLocationError) as error:
         sys.exit(str(error))

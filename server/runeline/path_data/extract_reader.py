@@ -3,7 +3,7 @@
 import os
 import subprocess
 import sys
-from collections.abc import Iterator
+from collections.abc import Generator
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import suppress
 from datetime import datetime
@@ -15,9 +15,13 @@ import osmium
 from tqdm import tqdm
 
 from runeline.path_data import extract_filter
+from runeline.path_data.access import NODE_ACCESS_KEYS
 from runeline.path_data.errors import RegionImportError
 
 EXTRACT_SUFFIXES = (".osm.pbf", ".pbf", ".osm", ".osm.gz", ".osm.bz2")
+# The keys place and leisure are for the place index.
+NODE_KEYS = (*NODE_ACCESS_KEYS, "place")
+WAY_KEYS = ("highway", "leisure")
 BLOCK_SIZE_BYTES = 4 * 1024 * 1024
 PROGRESS_INTERVAL_S = 0.2
 
@@ -59,9 +63,10 @@ def show_progress(process: subprocess.Popen[bytes], extract: IO[bytes]) -> None:
             progress.update(extract.tell() - progress.n)
 
 
-def read_opl_blocks(path: Path) -> Iterator[str]:
+def read_opl_blocks(path: Path) -> Generator[str]:
     """Yield the output of extract_filter in blocks of whole lines."""
-    command = [sys.executable, "-m", extract_filter.__name__, get_extract_format(path)]
+    arguments = [get_extract_format(path), ",".join(NODE_KEYS), ",".join(WAY_KEYS)]
+    command = [sys.executable, "-m", extract_filter.__name__, *arguments]
     with (
         path.open("rb", buffering=0) as extract,
         ThreadPoolExecutor(1) as executor,

@@ -4,6 +4,8 @@ import math
 from typing import NamedTuple
 
 import numpy as np
+import shapely
+from numpy.typing import NDArray
 
 from runeline.arrays import FloatArray, IndexArray
 from runeline.matching.projection import METRES_PER_DEGREE
@@ -57,6 +59,13 @@ def list_cells_within(lat: float, lon: float, radius_m: float) -> list[int]:
         columns = range(first_column, min(last_column + 1, first_column + COLUMN_COUNT))
         cells.extend(row * COLUMN_COUNT + column % COLUMN_COUNT for column in columns)
     return cells
+
+
+def build_cell_polygons(cells: list[int]) -> NDArray[np.object_]:
+    """Return the outline of each cell in [lon, lat] degrees."""
+    rows, columns = np.divmod(cells, COLUMN_COUNT)
+    wests, souths = columns / CELLS_PER_DEGREE - 180, rows / CELLS_PER_DEGREE - 90
+    return shapely.box(wests, souths, wests + 1 / CELLS_PER_DEGREE, souths + 1 / CELLS_PER_DEGREE)
 
 
 def compute_enclosing_box(cells: list[int]) -> Box:

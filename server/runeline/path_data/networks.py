@@ -1,14 +1,15 @@
 """Loads the path network around a start from prepared regions or from downloaded tiles."""
 
 from functools import reduce
-from itertools import groupby
+from itertools import compress, groupby
 from typing import Literal
 
+import shapely
 from sqlalchemy import Connection, select
 
 from runeline.database import db
 from runeline.matching.network import PathNetwork
-from runeline.path_data.grid import list_cells_within
+from runeline.path_data.grid import build_cell_polygons, list_cells_within
 from runeline.path_data.joining import EMPTY_NETWORK, join_tiles, merge_networks, remove_trails
 from runeline.path_data.models import OnlineTile, Region, RegionTile
 from runeline.path_data.online_tiles import get_source_url
@@ -18,7 +19,18 @@ from runeline.schemas import Mode
 Source = Literal["prepared", "online"]
 
 
+def list_enclosed_cells(connection: Connection, region_id: int, cells: list[int]) -> list[int]:
+    """Return the cells that lie wholly within the region's .poly boundary, if it has one."""
+    coverage = connection.scalar(select(Region.coverage).where(Region.id == region_id))
+    if coverage is None:
+        return []
+    boundary = shapely.from_wkb(coverage)
+    shapely.prepare(boundary)
+    return list(compress(cells, shapely.covers(boundary, build_cell_polygons(cells))))
+
+
 def load_prepared_network(connection: Connection, cells: list[int]) -> PathNetwork:
+    """Return the union of the regions' networks, in which newer data takes precedence."""
     rows = connection.execute(
         select(RegionTile.region_id, RegionTile.cell, RegionTile.digest)
         .join(Region)
@@ -26,9 +38,14 @@ def load_prepared_network(connection: Connection, cells: list[int]) -> PathNetwo
         .order_by(Region.data_date.desc().nulls_last(), Region.name, RegionTile.cell)
     ).all()
     networks = []
-    for _, region_rows in groupby(rows, lambda row: row.region_id):
-        keys = [(row.cell, row.digest) for row in region_rows]
-        networks.append(join_tiles(read_tiles(connection, RegionTile, keys)))
+    # A newer region has every way of these cells, so a way that only an older one has was closed.
+    complete_cells: set[int] = set()
+    for region_id, region_rows in groupby(rows, lambda row: row.region_id):
+        digests = {row.cell: row.digest for row in region_rows if row.cell not in complete_cells}
+        if digests:
+            networks.append(join_tiles(read_tiles(connection, RegionTile, digests)))
+        if digests and region_id != rows[-1].region_id:
+            complete_cells.update(list_enclosed_cells(connection, region_id, list(digests)))
     return reduce(merge_networks, networks) if networks else EMPTY_NETWORK
 
 
@@ -39,8 +56,8 @@ def load_online_network(connection: Connection, cells: list[int]) -> PathNetwork
         .where(match_cells(OnlineTile, cells))
         .order_by(OnlineTile.cell)
     )
-    keys = [(row.cell, row.digest) for row in rows]
-    return join_tiles(read_tiles(connection, OnlineTile, keys)) if keys else EMPTY_NETWORK
+    digests = {row.cell: row.digest for row in rows}
+    return join_tiles(read_tiles(connection, OnlineTile, digests)) if digests else EMPTY_NETWORK
 
 
 def load_network(

@@ -1,20 +1,21 @@
 """Reads the OPL lines of extract_filter: https://osmcode.org/opl-file-format/.
 
-pyosmium would create several Python objects for each node of each way. From text, NumPy converts
-the nodes of thousands of ways in one call.
+pyosmium would create several Python objects for each node of each way. From text, the nodes of
+thousands of ways are converted in one call.
 """
 
 import re
 from collections.abc import Iterator
 
 import numpy as np
+import orjson
 
 from runeline.arrays import FloatArray
 
-NODE_LINE_PATTERN = re.compile(r"\nn(-?\d+) T([^ ]*) x([^ ]+) y([^\n]+)")
-WAY_LINE_PATTERN = re.compile(r"\nw-?\d+ T([^ ]*) N([^\n]+)")
+NODE_LINE_PATTERN = re.compile(r"\nn(-?\d+) T([^ ]*) x([^ ]+) y(.+)")
+WAY_LINE_PATTERN = re.compile(r"\nw-?\d+ T([^ ]*) N(.+)")
 ESCAPE_PATTERN = re.compile(r"%([0-9a-f]+)%")
-NODE_FIELD_SEPARATORS = str.maketrans("nxy,", "    ")
+NODE_TEXT_TO_JSON = str.maketrans("xyNUL", ",,nul", "n")
 
 
 def unescape_text(text: str) -> str:
@@ -46,6 +47,7 @@ def count_way_nodes(node_text: str) -> int:
 
 def parse_way_nodes(node_texts: list[str]) -> FloatArray:
     """Return a row of [id, lon, lat] for each node of each way, with NaN for a missing location."""
-    # A node without a location has an empty x and an empty y.
-    text = ",".join(node_texts).replace("xy", "xNANyNAN")
-    return np.fromstring(text.translate(NODE_FIELD_SEPARATORS), sep=" ").reshape(-1, 3)
+    # "n1x15.4y47.1,n2xy" becomes "1,15.4,47.1,2,null,null", since orjson converts numbers more
+    # than twice as fast as NumPy's text readers do.
+    numbers = ",".join(node_texts).replace("xy", "xNULLyNULL").translate(NODE_TEXT_TO_JSON)
+    return np.array(orjson.loads(f"[{numbers}]"), np.float64).reshape(-1, 3)

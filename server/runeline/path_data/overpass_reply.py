@@ -68,6 +68,8 @@ def parse_reply(body: bytes | bytearray) -> OverpassData:
         # Overpass reports a timeout or exhausted memory with status 200, a remark and partial data.
         if "remark" in reply:
             raise DownloadError("invalid_reply", "The reply has a remark, so it may be incomplete")
+        if not isinstance(reply["elements"], list):
+            raise TypeError("elements must be a list")
         timestamp = reply.get("osm3s", {}).get("timestamp_osm_base")
         data_date = datetime.fromisoformat(timestamp) if timestamp else None
         return OverpassData(build_reply_segments(reply["elements"]), data_date)

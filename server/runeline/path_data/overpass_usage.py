@@ -29,10 +29,10 @@ def try_request_lock() -> Iterator[bool]:
 
 
 def get_remaining_pause_s() -> float:
-    query = select(OverpassUsage.paused_until - func.now()).filter_by(source_url=get_source_url())
+    remaining_s = func.extract("epoch", OverpassUsage.paused_until - func.now())
+    query = select(remaining_s).where(OverpassUsage.source_url == get_source_url())
     with db.engine.connect() as connection:
-        remaining_pause: timedelta | None = connection.scalar(query)
-    return max(remaining_pause.total_seconds(), 0) if remaining_pause else 0
+        return max(float(connection.scalar(query) or 0), 0)
 
 
 def update_usage(**values: object) -> None:

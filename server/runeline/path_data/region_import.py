@@ -79,7 +79,8 @@ def import_region(
         # Two imports of one name take turns, and the later one replaces the earlier one.
         db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(f"region {name}"))))
         delete_region(name)
-        region = Region(name=name, coverage=boundary and boundary.wkb, data_date=data_date)
+        coverage = None if boundary is None else boundary.wkb
+        region = Region(name=name, coverage=coverage, data_date=data_date)
         db.session.add(region)
         db.session.flush()
         store_tiles(region, spool)

@@ -1,7 +1,6 @@
 """Converts tiles to table rows, and reads them back through a cache in each process."""
 
 import hashlib
-from collections.abc import Sequence
 from threading import Lock
 
 from cachetools import LRUCache
@@ -36,19 +35,23 @@ def match_cells(table: type[TileColumns], cells: list[int]) -> ColumnElement[boo
 
 
 def read_tiles(
-    connection: Connection, table: type[TileColumns], keys: Sequence[tuple[int, bytes]]
+    connection: Connection, table: type[TileColumns], digests_by_cell: dict[int, bytes]
 ) -> list[Tile]:
-    """Return the tile of each (cell, digest) in keys.
-
-    connection must still have the snapshot in which keys were read.
-    """
+    """Return the tiles in order. connection must have the snapshot that the digests came from."""
     with cache_lock:
-        tiles = {digest: tiles_by_digest[digest] for _, digest in keys if digest in tiles_by_digest}
-    uncached_cells = [cell for cell, digest in keys if digest not in tiles]
+        tiles = {
+            digest: tile
+            for digest in digests_by_cell.values()
+            if (tile := tiles_by_digest.get(digest)) is not None
+        }
+    uncached_cells = [cell for cell, digest in digests_by_cell.items() if digest not in tiles]
     if uncached_cells:
-        query = select(table.digest, table.data).where(match_cells(table, uncached_cells))
+        query = select(table.digest, table.data).where(
+            match_cells(table, uncached_cells),
+            table.digest.in_([digests_by_cell[cell] for cell in uncached_cells]),
+        )
         loaded_tiles = {digest: decode_tile(data) for digest, data in connection.execute(query)}
         with cache_lock:
             tiles_by_digest.update(loaded_tiles)
         tiles.update(loaded_tiles)
-    return [tiles[digest] for _, digest in keys]
+    return [tiles[digest] for digest in digests_by_cell.values()]
