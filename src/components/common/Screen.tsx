@@ -1,5 +1,5 @@
-import type { ReactNode, Ref } from 'react';
-import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useState, type ReactNode, type Ref } from 'react';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '../../hooks/useLayout';
@@ -35,6 +35,10 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const { isHugeText } = useLayout();
   const isFooterPinned = !!footer && !(isScrollable && isHugeText);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  // The content's bottom margin may slide under the footer unnoticed.
+  const isContentUnderFooter = contentHeight - spacing.lg > viewportHeight;
   const bottomInset = isTab ? 0 : insets.bottom;
 
   return (
@@ -51,6 +55,8 @@ export function Screen({
             ref={scrollRef}
             scrollEnabled={scrollEnabled}
             keyboardShouldPersistTaps="handled"
+            onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
             contentContainerStyle={[
               styles.column,
               styles.content,
@@ -65,7 +71,14 @@ export function Screen({
           <View style={[styles.column, styles.body, contentStyle]}>{children}</View>
         )}
         {isFooterPinned && (
-          <View style={[styles.column, styles.footer, { paddingBottom: spacing.md + bottomInset }]}>
+          <View
+            style={[
+              styles.column,
+              styles.footer,
+              isContentUnderFooter && styles.separatedFooter,
+              { paddingBottom: spacing.md + bottomInset },
+            ]}
+          >
             {footer}
           </View>
         )}
@@ -79,5 +92,12 @@ const useStyles = createThemedStyles((colors) => ({
   column: { width: '100%', maxWidth: sizes.contentMaxWidth, alignSelf: 'center' },
   content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   body: { flex: 1 },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: 'transparent',
+  },
+  separatedFooter: { borderTopColor: colors.separatorStroke },
 }));
