@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, ButtonRow, ConfirmDialog, Screen, ScreenHeader } from '../components/common';
@@ -14,7 +15,7 @@ import { useSearchDraftStore } from '../stores/searchDraftStore';
 import { sizes, spacing } from '../theme';
 
 /** The height of the header, the status line and the buttons at the default font size. */
-const CONTROLS_HEIGHT = 300;
+const CONTROLS_HEIGHT = 284;
 const MIN_CANVAS_SIZE = 240;
 
 /** The canvas fills the width, unless the buttons would then be out of view. */
@@ -52,27 +53,32 @@ export function DrawScreen({ navigation }: RootStackScreenProps<'Draw'>) {
           onBack={navigation.goBack}
         />
       }
-      footer={<Button label={t('draw.useShape')} disabled={!outline} onPress={submitShape} />}
+      footer={
+        <>
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              icon="arrow-undo-outline"
+              label={t('draw.undo')}
+              disabled={!drawing.canUndo}
+              onPress={drawing.undoChange}
+            />
+            <Button
+              variant="secondary"
+              icon="trash-outline"
+              label={t('draw.clear')}
+              disabled={status === 'empty'}
+              onPress={drawing.clearStrokes}
+            />
+          </ButtonRow>
+          <Button label={t('draw.useShape')} disabled={!outline} onPress={submitShape} />
+        </>
+      }
+      contentStyle={styles.content}
       scrollEnabled={!isTouching}
     >
       <DrawingCanvas size={canvasSize} drawing={drawing} onTouchingChange={setIsTouching} />
       <DrawingStatusLine status={status} />
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          icon="arrow-undo-outline"
-          label={t('draw.undo')}
-          disabled={!drawing.canUndo}
-          onPress={drawing.undoChange}
-        />
-        <Button
-          variant="secondary"
-          icon="trash-outline"
-          label={t('draw.clear')}
-          disabled={status === 'empty'}
-          onPress={drawing.clearStrokes}
-        />
-      </ButtonRow>
       <ConfirmDialog
         isVisible={prompt.isVisible}
         title={t('draw.discardTitle')}
@@ -84,3 +90,7 @@ export function DrawScreen({ navigation }: RootStackScreenProps<'Draw'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+});

@@ -38,6 +38,13 @@ function measurePathDistance(point: Point, path: Point[]) {
   );
 }
 
+function countTurns(outline: Point[]) {
+  return outline
+    .slice(2)
+    .filter((to, index) => measureSegmentDistance(outline[index + 1], outline[index], to) > 0.01)
+    .length;
+}
+
 describe('fitOutline', () => {
   it.each([...SHAPES, ['SCRIBBLE', SCRIBBLE]])('returns 64 points for %s', (_name, path) => {
     expect(drawOutline(path as Point[])).toHaveLength(64);
@@ -71,15 +78,21 @@ describe('fitOutline', () => {
     expect(Math.max(...distances)).toBeLessThan(8);
   });
 
-  it('straightens the sides between corners', () => {
-    const outline = drawOutline(LETTER_M);
+  it.each(SEEDS)('keeps the shallow corners of a house with seed %i', (seed) => {
+    const house: Point[] = [
+      [80, 300],
+      [80, 160],
+      [170, 40],
+      [260, 160],
+      [260, 300],
+      [80, 300],
+    ];
 
-    const turnCount = outline
-      .slice(2)
-      .filter(
-        (to, index) => measureSegmentDistance(outline[index + 1], outline[index], to) > 0.01,
-      ).length;
-    expect(turnCount).toBe(3);
+    expect(countTurns(drawOutline(house, seed))).toBe(4);
+  });
+
+  it('straightens the sides between corners', () => {
+    expect(countTurns(drawOutline(LETTER_M))).toBe(3);
   });
 
   it('keeps the order of a self-crossing stroke', () => {

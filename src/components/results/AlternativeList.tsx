@@ -70,5 +70,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.cardFill,
   },
   rowCard: { flex: 1, maxWidth: MAX_CARD_WIDTH },
-  label: { paddingVertical: spacing.sm, paddingHorizontal: spacing.xs },
+  label: { paddingVertical: spacing.sm, paddingHorizontal: 2 },
 }));

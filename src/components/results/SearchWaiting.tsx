@@ -10,8 +10,8 @@ import { sizes, spacing, textStyles } from '../../theme';
 import { AppText, Button } from '../common';
 import { TracingMotif } from './TracingMotif';
 
-const MOTIF_SIZE = 200;
-const MAX_MOTIF_HEIGHT_RATIO = 0.26;
+const SURFACE_SIZE = 280;
+const MAX_SURFACE_HEIGHT_RATIO = 0.335;
 
 interface SearchWaitingProps {
   points: readonly UnitPoint[];
@@ -35,7 +35,7 @@ export function SearchWaiting({ points, phase, isSlow, onCancel }: SearchWaiting
     <View style={styles.container}>
       <TracingMotif
         points={points}
-        size={Math.min(MOTIF_SIZE, height * MAX_MOTIF_HEIGHT_RATIO)}
+        size={Math.min(SURFACE_SIZE, height * MAX_SURFACE_HEIGHT_RATIO)}
         isPaused={isOffline}
       />
       <View style={[styles.stack, styles.messages]}>

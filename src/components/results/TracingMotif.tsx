@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
 import Animated, {
   cancelAnimation,
   Easing,
@@ -16,8 +15,10 @@ import { measureLength, type Point } from '../../geometry/stroke/polyline';
 import { useReduceMotion } from '../../hooks/useReduceMotion';
 import { useTheme } from '../../theme';
 import { MotifDrawing } from '../common';
+import { DrawingSurface } from '../shape/DrawingSurface';
 
 const STROKE_WIDTH = 6;
+const MOTIF_SCALE = 0.72;
 const CYCLE_DURATION_MS = 2400;
 /** The line is complete at this point of a cycle, and then fades. */
 const TRACE_END = 0.8;
@@ -68,19 +69,16 @@ function RepeatingTrace({ points, size }: Omit<TracingMotifProps, 'isPaused'>) {
 /** The shape being searched for, traced again and again. Reduce Motion shows it finished. */
 export function TracingMotif({ points, size, isPaused }: TracingMotifProps) {
   const isMotionReduced = useReduceMotion();
+  const motifSize = size * MOTIF_SCALE;
   return (
-    <View aria-hidden>
+    <DrawingSurface aria-hidden size={size}>
       <MotifDrawing
         points={points}
-        size={size}
+        size={motifSize}
         strokeWidth={STROKE_WIDTH}
         color={isMotionReduced && !isPaused ? 'routeStroke' : 'separatorStroke'}
       />
-      {!isMotionReduced && !isPaused && (
-        <View style={StyleSheet.absoluteFill}>
-          <RepeatingTrace points={points} size={size} />
-        </View>
-      )}
-    </View>
+      {!isMotionReduced && !isPaused && <RepeatingTrace points={points} size={motifSize} />}
+    </DrawingSurface>
   );
 }

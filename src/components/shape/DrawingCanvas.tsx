@@ -10,11 +10,14 @@ import type { Point } from '../../geometry/stroke/polyline';
 import type { Drawing } from '../../hooks/useDrawing';
 import { useStepDrawing } from '../../hooks/useStepDrawing';
 import { useStrokeGesture } from '../../hooks/useStrokeGesture';
-import { createThemedStyles, radii, useTheme } from '../../theme';
-import { CanvasBackdrop } from './CanvasBackdrop';
+import { useTheme } from '../../theme';
+import { AppText, MotifDrawing } from '../common';
+import { getMotifPoints } from '../../geometry/motifs';
+import { DrawingSurface } from './DrawingSurface';
 
 const STROKE_WIDTH = 5;
 const START_DOT_RADIUS = 7;
+const PLACEHOLDER_SCALE = 0.62;
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
@@ -28,7 +31,6 @@ interface DrawingCanvasProps {
 export function DrawingCanvas({ size, drawing, onTouchingChange }: DrawingCanvasProps) {
   const { t } = useTranslation('planner');
   const { colors } = useTheme();
-  const styles = useStyles();
   const { touchPoints, outline, status, addStroke } = drawing;
   const [touchStart, setTouchStart] = useState<Point | null>(null);
 
@@ -59,12 +61,23 @@ export function DrawingCanvas({ size, drawing, onTouchingChange }: DrawingCanvas
         aria-label={t('draw.canvas')}
         accessibilityHint={t('draw.canvasHint')}
         {...stepProps}
-        style={[styles.canvas, { width: size, height: size }]}
+        style={styles.canvas}
       >
-        <View style={styles.layer}>
-          <CanvasBackdrop size={size} hasPlaceholder={start === null} />
-        </View>
-        <View style={styles.layer}>
+        <DrawingSurface size={size}>
+          {start === null && (
+            <View style={styles.placeholder}>
+              <MotifDrawing
+                points={getMotifPoints('heart')}
+                size={size * PLACEHOLDER_SCALE}
+                isDashed
+              />
+            </View>
+          )}
+          {start === null && (
+            <AppText variant="headline" color="secondaryText" align="center">
+              {t('draw.placeholder')}
+            </AppText>
+          )}
           <Svg width={size} height={size}>
             {start && status !== 'closed' && (
               <Circle
@@ -97,19 +110,13 @@ export function DrawingCanvas({ size, drawing, onTouchingChange }: DrawingCanvas
               />
             )}
           </Svg>
-        </View>
+        </DrawingSurface>
       </View>
     </GestureDetector>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  canvas: {
-    alignSelf: 'center',
-    overflow: 'hidden',
-    borderRadius: radii.card,
-    borderCurve: 'continuous',
-    backgroundColor: colors.cardFill,
-  },
-  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-}));
+const styles = StyleSheet.create({
+  canvas: { alignSelf: 'center' },
+  placeholder: { opacity: 0.35 },
+});

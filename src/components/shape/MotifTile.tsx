@@ -5,7 +5,7 @@ import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { AppText, Icon, MotifDrawing, PressableScale } from '../common';
 
 const DRAWING_SIZE = 56;
-const PENCIL_SIZE = 28;
+const BRUSH_SIZE = 28;
 const BORDER_WIDTH = 2;
 const BADGE_SIZE = 20;
 
@@ -39,11 +39,18 @@ export function MotifTile({ label, points, isSelected, editHint, onPress }: Moti
           color={isSelected ? 'routeStroke' : 'inputBorder'}
         />
       ) : (
-        <View style={styles.pencil}>
-          <Icon name="pencil-outline" color="accentColor" size={PENCIL_SIZE} />
+        <View style={styles.brush}>
+          <Icon name="brush-outline" color="accentColor" size={BRUSH_SIZE} />
         </View>
       )}
-      <AppText variant="caption" color={points ? labelColor : 'accentColor'} align="center">
+      {/* A long single word shrinks, where it would otherwise break in the middle. */}
+      <AppText
+        variant="caption"
+        adjustsFontSizeToFit
+        numberOfLines={label.split(' ').length}
+        color={points ? labelColor : 'accentColor'}
+        align="center"
+      >
         {label}
       </AppText>
       {isSelected && (
@@ -53,7 +60,7 @@ export function MotifTile({ label, points, isSelected, editHint, onPress }: Moti
       )}
       {editHint && (
         <View style={styles.editIcon}>
-          <Icon name="pencil-outline" color="accentColor" size={sizes.smallIcon} />
+          <Icon name="create-outline" color="accentColor" size={sizes.smallIcon} />
         </View>
       )}
     </PressableScale>
@@ -80,7 +87,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.inputBorder,
     backgroundColor: colors.screenFill,
   },
-  pencil: { height: DRAWING_SIZE, justifyContent: 'center' },
+  brush: { height: DRAWING_SIZE, justifyContent: 'center' },
   checkmark: {
     position: 'absolute',
     top: spacing.xs,
