@@ -12,6 +12,8 @@ export interface Layout {
   isHugeText: boolean;
   /** Map panels become a left column. */
   isWide: boolean;
+  /** Illustrations shrink or give way to content. */
+  isShort: boolean;
 }
 
 export function useLayout(): Layout {
@@ -23,5 +25,6 @@ export function useLayout(): Layout {
     isLargeText: fontScale > breakpoints.largeFontScale,
     isHugeText: fontScale > breakpoints.hugeFontScale,
     isWide: width >= breakpoints.wideWidth,
+    isShort: height < breakpoints.shortHeight,
   };
 }

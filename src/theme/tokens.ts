@@ -17,6 +17,7 @@ export const sizes = {
 
 export const breakpoints = {
   wideWidth: 768,
+  shortHeight: 700,
   largeFontScale: 1.3,
   hugeFontScale: 1.6,
 } as const;

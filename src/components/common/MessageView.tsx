@@ -13,6 +13,7 @@ interface MessageViewProps {
   motifId?: PresetMotifId;
   /** Takes precedence over `motifId`. */
   points?: readonly UnitPoint[];
+  hasMotif?: boolean;
   /** Buttons, which are stacked below the text. */
   children?: ReactNode;
 }
@@ -25,17 +26,20 @@ export function MessageView({
   body,
   motifId = 'heart',
   points,
+  hasMotif = true,
   children,
 }: MessageViewProps) {
   useAnnouncement(title);
   return (
     <View style={styles.container}>
-      <MotifDrawing
-        points={points ?? getMotifPoints(motifId)}
-        size={MOTIF_SIZE}
-        color="inputBorder"
-        isDashed
-      />
+      {hasMotif && (
+        <MotifDrawing
+          points={points ?? getMotifPoints(motifId)}
+          size={MOTIF_SIZE}
+          color="inputBorder"
+          isDashed
+        />
+      )}
       <View style={styles.stack}>
         <AppText variant="title" align="center" isHeading>
           {title}
