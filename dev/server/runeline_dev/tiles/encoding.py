@@ -21,9 +21,9 @@ def merge_geometries(geometries: list[shapely.Geometry]) -> shapely.Geometry:
     parts = shapely.get_parts(geometries)
     match shapely.get_dimensions(parts[0]):
         case 0:
-            return shapely.multipoints(parts)
+            return shapely.MultiPoint(list(parts))
         case 1:
-            return shapely.line_merge(shapely.multilinestrings(parts))
+            return cast(shapely.Geometry, shapely.line_merge(shapely.multilinestrings(parts)))
         case _:
             # The encoder rounds, so polygons must be valid after rounding.
             valid_parts = shapely.make_valid(parts, method="structure", keep_collapsed=False)

@@ -1,5 +1,6 @@
 """Web Mercator geometry, in world units: x and y run from 0 to 1, with y to the south."""
 
+import math
 from dataclasses import dataclass
 
 import numpy as np
@@ -38,7 +39,7 @@ class Tile:
         """Return the tile with its buffer, in world units."""
         margin = TILE_BUFFER / TILE_EXTENT
         corners = (self.x - margin, self.y - margin, self.x + 1 + margin, self.y + 1 + margin)
-        west, north, east, south = (value / 2**self.zoom for value in corners)
+        west, north, east, south = (math.ldexp(value, -self.zoom) for value in corners)
         return shapely.box(west, north, east, south)
 
     def get_degree_bounds(self) -> tuple[float, float, float, float]:

@@ -5,6 +5,7 @@ from collections import defaultdict
 from collections.abc import Iterator
 from contextlib import suppress
 from pathlib import Path
+from typing import cast
 
 import numpy as np
 import osmium
@@ -12,8 +13,11 @@ import shapely
 from osmium.osm import Area, Node, Way
 from sqlalchemy import select
 
+from runeline.arrays import FloatArray
 from runeline.database import db
+from runeline.matching.network import PathNetwork, SegmentFlag
 from runeline.places.grid import compute_cell
+from runeline.places.local_import import Tags
 from runeline.places.models import NameKind, TownName
 from runeline_dev.generated_streets import generate_streets
 from runeline_dev.tiles.feature_set import Feature
@@ -68,14 +72,29 @@ def read_town_features(tile: Tile) -> Iterator[Feature]:
         yield classify_town(name, size, is_district), shapely.Point(lon, lat)
 
 
+def build_segment_features(tags: Tags, segments: FloatArray) -> Iterator[Feature]:
+    """Yield segments of shape (count, 2, 2) as one feature."""
+    # A segment across the antimeridian would be drawn around the world.
+    segments = segments[np.abs(segments[:, 0, 0] - segments[:, 1, 0]) < 180]
+    if len(segments) > 0 and (feature_type := classify_line(tags)):
+        yield feature_type, cast(shapely.Geometry, shapely.multilinestrings(segments))
+
+
 def read_generated_features(tile: Tile) -> Iterator[Feature]:
     """Yield the streets that the Overpass stand-in has in tile."""
     west, south, east, north = tile.get_degree_bounds()
-    lines_by_tags = defaultdict(list)
+    segments_by_tags = defaultdict(list)
     for _, tags, (first, second) in generate_streets(south, west, north, east):
-        # A street across the antimeridian would be drawn around the world.
-        if abs(first.lon - second.lon) < 180:
-            lines_by_tags[*tags.items()].append([(first.lon, first.lat), (second.lon, second.lat)])
-    for tag_items, lines in lines_by_tags.items():
-        if feature_type := classify_line(dict(tag_items)):
-            yield feature_type, shapely.multilinestrings(np.array(lines))
+        segments_by_tags[*tags.items()].append([(first.lon, first.lat), (second.lon, second.lat)])
+    for tag_items, segments in segments_by_tags.items():
+        yield from build_segment_features(dict(tag_items), np.array(segments))
+
+
+def read_network_features(network: PathNetwork) -> Iterator[Feature]:
+    """Yield stored path data, which has no names and only three classes of way."""
+    segments = network.coordinates[network.segments]
+    is_trail = (network.flags & SegmentFlag.TRAIL) > 0
+    is_main_road = (network.flags & SegmentFlag.MAIN_ROAD) > 0
+    yield from build_segment_features({"highway": "path"}, segments[is_trail])
+    yield from build_segment_features({"highway": "secondary"}, segments[is_main_road])
+    yield from build_segment_features({"highway": "road"}, segments[~is_trail & ~is_main_road])

@@ -11,9 +11,9 @@ ROAD_CLASSES = {
     **{f"{highway}_link": (f"{highway}_link", 12) for highway in MIN_ZOOM_BY_MAIN_ROAD},
     **dict.fromkeys(["residential", "unclassified", "living_street", "road"], ("street", 11)),
     "pedestrian": ("pedestrian", 12),
-    "service": ("service", 13),
-    "track": ("track", 13),
-    **dict.fromkeys(["footway", "path", "cycleway", "bridleway", "steps"], ("path", 13)),
+    "service": ("service", 12),
+    "track": ("track", 12),
+    **dict.fromkeys(["footway", "path", "cycleway", "bridleway", "steps"], ("path", 12)),
 }
 LANDUSE_CLASSES = {
     ("leisure", "park"): "park",

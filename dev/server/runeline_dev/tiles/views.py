@@ -8,7 +8,7 @@ from flask import Response, abort
 from runeline.path_data.regions import is_start_prepared
 from runeline.schemas import ApiModel, Latitude, Longitude
 from runeline_dev.tiles.geometry import Tile
-from runeline_dev.tiles.renderer import list_region_names, render_tile
+from runeline_dev.tiles.renderer import TileRenderer
 
 MAX_ZOOM = 16
 MAX_AGE_S = 600
@@ -23,15 +23,16 @@ def create_tile_blueprint(
     extract_directory: Path | None, has_generated_streets: bool
 ) -> APIBlueprint:
     blueprint = APIBlueprint("dev_tiles", __name__, url_prefix="/dev", enable_openapi=False)
+    renderer = TileRenderer(extract_directory, has_generated_streets)
 
     @blueprint.get(f"/tiles/<int(max={MAX_ZOOM}):zoom>/<int:x>/<int:y>.pbf")
     def get_tile(zoom: int, x: int, y: int) -> Response:
         if max(x, y) >= 2**zoom:
             abort(404)
-        tile = Tile(zoom, x, y)
-        body = render_tile(tile, list_region_names(tile), extract_directory, has_generated_streets)
+        body = renderer.render_tile(Tile(zoom, x, y))
         response = Response(body, mimetype="application/vnd.mapbox-vector-tile")
-        response.cache_control.max_age = MAX_AGE_S
+        # In online mode, any search may download the streets of this tile.
+        response.cache_control.max_age = MAX_AGE_S if has_generated_streets else 0
         return response
 
     @blueprint.get("/demo-streets")
