@@ -19,8 +19,8 @@ def serialise_examples() -> bytes:
 
 
 @blueprint.get("/examples")
-@blueprint.output(list[ExampleRoute])
-@blueprint.doc(responses={304: {"description": "The ETag still matches"}})
+@blueprint.output(list[ExampleRoute])  # type: ignore[arg-type]
+@blueprint.doc(responses={304: "The ETag still matches"})
 def list_examples() -> Response:
     """Return the example routes, grouped by town. Data © OpenStreetMap contributors, ODbL."""
     return build_conditional_response(serialise_examples())

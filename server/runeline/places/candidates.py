@@ -19,7 +19,7 @@ from sqlalchemy import (
     null,
     select,
     true,
-    union_all,
+    union,
 )
 
 from runeline.database import db
@@ -35,6 +35,8 @@ ROW_COUNT = 40
 ROW_COUNT_PER_TYPO = 4
 # A town's radius grows about with this power of its population.
 TOWN_RADIUS_EXPONENT = 0.4
+MAX_TOWN_RADIUS_DEG = 0.2
+NEAR_RADIUS_DEG = 0.5
 
 
 class Candidate(NamedTuple):
@@ -48,6 +50,8 @@ class Candidate(NamedTuple):
     country_code: str | None
     admin1_code: str
     admin1_name: str
+    # True for a part of a town, and for every place of a prepared region.
+    is_district: bool
 
     @property
     def position(self) -> Position:
@@ -55,9 +59,14 @@ class Candidate(NamedTuple):
 
 
 def select_candidates(table: NameTable) -> Select[Any]:
-    area: tuple[Any, ...] = (null(), literal(""), literal(""))
+    area: tuple[Any, ...] = (null(), literal(""), literal(""), true())
     if table is TownName:
-        area = (TownName.country_code, TownName.admin1_code, TownName.admin1_name)
+        area = (
+            TownName.country_code,
+            TownName.admin1_code,
+            TownName.admin1_name,
+            TownName.is_district,
+        )
     return select(table.key, table.name, table.kind, table.size, table.lat, table.lon, *area)
 
 
@@ -72,9 +81,9 @@ def get_squared_distance(table: NameTable) -> ColumnElement[float]:
     return north * north + east * east
 
 
-def get_position_parameters(position: Position | None) -> dict[str, object]:
+def get_position_parameters(position: Position | None, radius_deg: float) -> dict[str, object]:
     lat, lon = position or (0, 0)
-    cells = list_cells_around(position) if position else []
+    cells = list_cells_around(position, radius_deg) if position else []
     return {"lat": lat, "lon": lon, "lon_scale": math.cos(math.radians(lat)), "cells": cells}
 
 
@@ -109,17 +118,17 @@ def select_typo_matches(table: NameTable) -> Select[Any]:
 
 
 # The statements are built once, because building one takes longer than running it.
-PREFIX_STATEMENT = union_all(
+PREFIX_STATEMENT = union(
     select_best_matches(TownName),
     select_by_prefix(TownName, PREFIX)
     .where(TownName.size >= MAJOR_TOWN_SIZE)
     .order_by((TownName.size - TownName.kind).desc())
-    .limit(2 * ROW_COUNT),
+    .limit(ROW_COUNT),
     select_near_matches(TownName).where(IS_PRIMARY_TOWN_NAME),
     select_best_matches(LocalName),
     select_near_matches(LocalName),
 )
-TYPO_STATEMENT = union_all(select_typo_matches(TownName), select_typo_matches(LocalName))
+TYPO_STATEMENT = union(select_typo_matches(TownName), select_typo_matches(LocalName))
 SURROUNDING_TOWN_STATEMENT = (
     select_candidates(TownName)
     .where(TownName.cell == CELLS, IS_PRIMARY_TOWN_NAME, ~TownName.is_district)
@@ -132,7 +141,9 @@ SURROUNDING_TOWN_STATEMENT = (
 
 def find_by_prefix(prefix: str, position: Position | None, row_count: int) -> list[Candidate]:
     """Return up to row_count of the best matches per table, and the major and the near ones."""
-    parameters = {"prefix": prefix, "row_count": row_count} | get_position_parameters(position)
+    parameters = {"prefix": prefix, "row_count": row_count} | get_position_parameters(
+        position, NEAR_RADIUS_DEG
+    )
     return list(map(Candidate._make, db.session.connection().execute(PREFIX_STATEMENT, parameters)))
 
 
@@ -144,6 +155,6 @@ def find_by_prefixes(prefixes: Collection[str]) -> list[Candidate]:
 
 def find_surrounding_town(position: Position) -> Candidate | None:
     """Return the town that is nearest in proportion to its radius."""
-    parameters = get_position_parameters(position)
+    parameters = get_position_parameters(position, MAX_TOWN_RADIUS_DEG)
     row = db.session.connection().execute(SURROUNDING_TOWN_STATEMENT, parameters).first()
     return Candidate._make(row) if row else None

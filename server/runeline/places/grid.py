@@ -19,14 +19,11 @@ def compute_cell(lat: float, lon: float) -> int:
     return row * COLUMN_COUNT + column % COLUMN_COUNT
 
 
-def list_cells_around(position: Position) -> list[int]:
-    """Return the cell of position and its eight neighbours."""
-    offsets = (-1 / CELLS_PER_DEGREE, 0, 1 / CELLS_PER_DEGREE)
-    return [
-        compute_cell(position.lat + north, position.lon + east)
-        for north in offsets
-        for east in offsets
-    ]
+def list_cells_around(position: Position, radius_deg: float) -> list[int]:
+    """Return the cells within radius_deg of position. radius_deg is at most the cell size."""
+    offsets = (-radius_deg, 0, radius_deg)
+    lat, lon = position
+    return sorted({compute_cell(lat + north, lon + east) for north in offsets for east in offsets})
 
 
 def compute_distance_km(first: Position, second: Position) -> float:

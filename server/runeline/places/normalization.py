@@ -10,17 +10,18 @@ UMLAUT = re.compile("[äöüåøÄÖÜÅØ]")
 UMLAUT_DIGRAPHS = str.maketrans({"ä": "ae", "ö": "oe", "ü": "ue", "å": "aa", "ø": "oe"})
 # These stay in a key, so that a query which uses them as wildcards matches nothing.
 LITERAL_CHARACTERS = "%_"
+# Apostrophes and variation selectors that Unicode classes as letters and marks.
+IGNORED_LETTER = re.compile("[\u02b0-\u02ff\ufe00-\ufe0f]")
 MIN_INNER_WORD_LENGTH = 4
 
 
 def fold_character(character: str) -> str:
     """Return what character contributes to a key."""
-    category = unicodedata.category(character)
     if character in LITERAL_CHARACTERS:
         return character
-    # Modifier letters (Lm) below U+0300 are apostrophes. Marks that do not combine are vowels.
-    is_apostrophe = category == "Lm" and character < "\u0300"
-    if category[0] not in "LNM" or is_apostrophe or unicodedata.combining(character):
+    # A mark that does not combine is a vowel of an Indic or similar script, and counts.
+    is_significant = unicodedata.category(character)[0] in "LNM"
+    if not is_significant or unicodedata.combining(character) or IGNORED_LETTER.match(character):
         return ""
     if decomposition := unicodedata.normalize("NFKD", character).removeprefix(character):
         return "".join(map(fold_character, decomposition))

@@ -4,7 +4,6 @@ import math
 from itertools import accumulate
 
 from runeline.places.candidates import Candidate
-from runeline.places.countries import list_country_keys
 from runeline.places.grid import Position, compute_distance_km
 from runeline.places.models import NameKind
 from runeline.places.normalization import UMLAUT, build_key, build_word_keys
@@ -13,9 +12,9 @@ EXACT_MATCH_SCORE = 3.0
 WHOLE_WORD_SHARE = 0.7
 PREFIX_MATCH_SCORE = 1.2
 TYPO_PENALTY = 3.0
-KIND_PENALTIES = {
+KIND_PENALTIES: dict[int, float] = {
     NameKind.PRIMARY: 0.0,
-    NameKind.INNER_WORD: 1.2,
+    NameKind.INNER_WORD: 1.5,
     NameKind.ALTERNATE: 0.5,
     NameKind.CODE: 2.0,
 }
@@ -38,12 +37,13 @@ def score_match(candidate: Candidate, key: str) -> float:
         match_score = PREFIX_MATCH_SCORE * coverage
     if candidate.kind >= NameKind.ALTERNATE:
         match_score -= PARTIAL_ALTERNATE_PENALTY * (1 - coverage)
-    return candidate.size + match_score - KIND_PENALTIES[NameKind(candidate.kind)]
+    return candidate.size + match_score - KIND_PENALTIES[candidate.kind]
 
 
 def score_typo_match(candidate: Candidate, typo_keys: set[str]) -> float:
     longest_key = max((key for key in accumulate(candidate.key) if key in typo_keys), key=len)
-    return score_match(candidate, longest_key) - TYPO_PENALTY
+    # Among dozens of foreign spellings, one is often a single edit away by chance.
+    return score_match(candidate, longest_key) - TYPO_PENALTY - KIND_PENALTIES[candidate.kind]
 
 
 def score_nearness(candidate: Candidate, position: Position | None) -> float:
@@ -51,16 +51,6 @@ def score_nearness(candidate: Candidate, position: Position | None) -> float:
         return 0
     distance_km = compute_distance_km(candidate.position, position)
     return max(0, MAX_NEARNESS_SCORE - math.log10(1 + distance_km))
-
-
-def is_in_area(candidate: Candidate, area_key: str) -> bool:
-    """Return whether area_key is the code or begins the name of the town's state or country."""
-    if candidate.country_code is None:
-        return False
-    if area_key.upper() in (candidate.country_code, candidate.admin1_code):
-        return True
-    keys = [build_key(candidate.admin1_name), *list_country_keys(candidate.country_code)]
-    return any(key.startswith(area_key) for key in keys)
 
 
 def choose_name(scored_names: list[tuple[float, Candidate]], typed_name: str) -> str:

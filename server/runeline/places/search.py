@@ -3,6 +3,7 @@
 from collections import defaultdict
 from typing import NamedTuple
 
+from runeline.places.areas import Location
 from runeline.places.candidates import (
     ROW_COUNT,
     Candidate,
@@ -13,14 +14,7 @@ from runeline.places.candidates import (
 from runeline.places.countries import load_country_names
 from runeline.places.grid import Position, compute_distance_km
 from runeline.places.normalization import build_key, build_word_keys
-from runeline.places.ranking import (
-    TYPO_PENALTY,
-    choose_name,
-    is_in_area,
-    score_match,
-    score_nearness,
-    score_typo_match,
-)
+from runeline.places.ranking import choose_name, score_match, score_typo_match
 from runeline.places.schemas import Place
 from runeline.places.variants import list_synonym_keys, list_typo_keys
 from runeline.schemas import Language
@@ -30,11 +24,10 @@ RESULT_COUNT = 5
 ROW_COUNT_WITH_AREA = 300
 MAX_AREA_COUNT = 3
 MAX_TRAILING_AREA_WORD_COUNT = 2
-MIN_TOWN_AREA_KEY_LENGTH = 3
-AREA_SCORE = 5.0
-TOWN_AREA_RADIUS_KM = 20
-# Above this score, which an exactly named town of 10,000 has, a typo is not considered.
-CONFIDENT_SCORE = 7.0
+# More than an area is worth, so that a typo in the whole query is the likelier explanation.
+LOOSE_INTERPRETATION_PENALTY = 6.0
+# A typo is considered unless a match is as good as the exact name of a distant town of 30,000.
+CONFIDENT_SCORE = 7.5
 # Places of one name within this distance are the same place.
 DUPLICATE_DISTANCE_KM = 6
 
@@ -48,49 +41,32 @@ class Interpretation(NamedTuple):
     area_keys: list[str]
 
 
-def match_name(words: list[str], position: Position | None, row_count: int) -> list[Match]:
+def match_name(words: list[str], location: Location) -> list[Match]:
+    row_count = ROW_COUNT_WITH_AREA if location.area_keys else ROW_COUNT
     return [
-        (score_match(candidate, key), candidate)
+        (score_match(candidate, key) + location.score_candidate(candidate), candidate)
         for key in list_synonym_keys(words)
-        for candidate in find_by_prefix(key, position, row_count)
+        for candidate in find_by_prefix(key, location.centre, row_count)
     ]
 
 
-def match_typos(words: list[str]) -> list[Match]:
+def match_typos(words: list[str], location: Location) -> list[Match]:
     typo_keys = list_typo_keys("".join(words))
-    candidates = find_by_prefixes(typo_keys) if typo_keys else []
-    return [(score_typo_match(candidate, typo_keys), candidate) for candidate in candidates]
-
-
-def locate_town(area_key: str, position: Position | None) -> Position | None:
-    """Return the position of the place that area_key most likely names."""
-    if len(area_key) < MIN_TOWN_AREA_KEY_LENGTH:
-        return None
-    matches = match_name([area_key], position, ROW_COUNT)
-    best_match = max(
-        matches, key=lambda match: match[0] + score_nearness(match[1], position), default=None
-    )
-    return best_match[1].position if best_match else None
+    return [
+        (score_typo_match(candidate, typo_keys) + location.score_candidate(candidate), candidate)
+        for candidate in (find_by_prefixes(typo_keys) if typo_keys else [])
+    ]
 
 
 def match_interpretation(
-    interpretation: Interpretation, position: Position | None, has_typos: bool
+    interpretation: Interpretation, position: Position | None, allows_typos: bool
 ) -> list[Match]:
     words, area_keys = interpretation
-    town_position = locate_town(area_keys[0], position) if area_keys else None
-    row_count = ROW_COUNT_WITH_AREA if area_keys else ROW_COUNT
-    matches = match_name(words, town_position or position, row_count)
-    if has_typos and all(score < CONFIDENT_SCORE for score, _ in matches):
-        matches += match_typos(words)
-
-    def score_location(candidate: Candidate) -> float:
-        area_count = sum(is_in_area(candidate, area_key) for area_key in area_keys)
-        distance_km = town_position and compute_distance_km(candidate.position, town_position)
-        if distance_km is not None and distance_km < TOWN_AREA_RADIUS_KM:
-            return AREA_SCORE * max(area_count, 1) + score_nearness(candidate, town_position)
-        return AREA_SCORE * area_count + score_nearness(candidate, position)
-
-    return [(score + score_location(candidate), candidate) for score, candidate in matches]
+    location = Location.resolve(area_keys, position)
+    matches = match_name(words, location)
+    if allows_typos and all(score < CONFIDENT_SCORE for score, _ in matches):
+        matches += match_typos(words, location)
+    return matches
 
 
 def list_looser_interpretations(interpretation: Interpretation) -> list[Interpretation]:
@@ -105,14 +81,15 @@ def list_looser_interpretations(interpretation: Interpretation) -> list[Interpre
 
 
 def match_query(interpretation: Interpretation, position: Position | None) -> list[Match]:
-    matches = match_interpretation(interpretation, position, has_typos=True)
+    matches = match_interpretation(interpretation, position, allows_typos=True)
     keys = tuple(list_synonym_keys(interpretation.words))
     if any(candidate.key.startswith(keys) for _, candidate in matches):
         return matches
     for looser_interpretation in list_looser_interpretations(interpretation):
         looser_matches = match_interpretation(looser_interpretation, position, not matches)
-        # A word that is left out must be worth an area, or the typo is the better explanation.
-        matches += [(score - 2 * TYPO_PENALTY, candidate) for score, candidate in looser_matches]
+        matches += [
+            (score - LOOSE_INTERPRETATION_PENALTY, candidate) for score, candidate in looser_matches
+        ]
     return matches
 
 
@@ -140,8 +117,8 @@ def is_duplicate(first: Candidate, second: Candidate) -> bool:
 
 def describe_place(candidate: Candidate, language: Language) -> Place:
     area_name, country_code = candidate.admin1_name, candidate.country_code
-    if country_code is None and (town := find_surrounding_town(candidate.position)):
-        area_name, country_code = town.name, town.country_code
+    if candidate.is_district and (town := find_surrounding_town(candidate.position)):
+        area_name, country_code = town.name, country_code or town.country_code
     country_name = load_country_names(language).get(country_code or "", "")
     return Place(
         name=candidate.name,

@@ -11,7 +11,7 @@ blueprint = APIBlueprint("places", __name__)
 
 @blueprint.get("/places")
 @blueprint.input(PlaceQuery, location="query")
-@blueprint.output(list[Place])
+@blueprint.output(list[Place])  # type: ignore[arg-type]
 def list_places(query_data: PlaceQuery) -> list[Place]:
     """Return up to five places, ranked by match, size and nearness. Towns © GeoNames, CC BY 4.0."""
     lat, lon = query_data.lat, query_data.lon
