@@ -9,6 +9,8 @@ from sqlalchemy import create_engine, make_url, text
 from runeline.app import create_app, create_command_app
 from runeline.config import CommandSettings, Settings
 from runeline.database import Base, db
+from tests.auth.helpers import create_tokens
+from tests.saved_routes.helpers import create_account_client
 
 
 @pytest.fixture(scope="session")
@@ -71,3 +73,14 @@ def app_context(app):
 @pytest.fixture
 def client(app):
     return app.test_client()
+
+
+@pytest.fixture
+def tokens(app):
+    return create_tokens(app)
+
+
+@pytest.fixture
+def account_client(app, tokens):
+    """A client that sends the access token of a new account."""
+    return create_account_client(app, tokens)

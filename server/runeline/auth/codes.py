@@ -12,6 +12,7 @@ from runeline.auth.models import SignInState
 from runeline.auth.schemas import CODE_LENGTH
 from runeline.config import get_settings
 from runeline.database import db
+from runeline.digests import compute_digest
 from runeline.errors import ApiError
 
 CODE_LIFETIME = timedelta(minutes=10)
@@ -20,12 +21,6 @@ MAX_WRONG_ATTEMPT_COUNT = 5
 SEND_WINDOW = timedelta(hours=1)
 FAILURE_WINDOW = timedelta(days=1)
 MAX_FAILURE_COUNT = 20
-
-
-def compute_digest(*parts: str) -> bytes:
-    """Return an HMAC under SECRET_KEY, since a plain hash of a code or address is reversible."""
-    key = get_settings().secret_key.get_secret_value()
-    return hmac.digest(key.encode(), "\n".join(parts).encode(), "sha256")
 
 
 def compute_email_digest(email: str) -> bytes:

@@ -24,11 +24,6 @@ def tokens(client, inbox):
     return sign_in(client, inbox)
 
 
-@pytest.fixture
-def account_client(app, tokens):
-    return create_account_client(app, tokens)
-
-
 def test_delete_account_removes_every_row_about_the_user(app, account_client):
     save_route(account_client)
 

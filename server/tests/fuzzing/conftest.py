@@ -1,9 +1,9 @@
 import pytest
 
 from runeline_dev.inbox import Inbox
-from tests.auth.helpers import build_mail_settings, create_tokens
+from tests.auth.helpers import build_mail_settings
 from tests.fuzzing.operations import SEARCH_REQUEST
-from tests.saved_routes.helpers import create_account_client, save_route
+from tests.saved_routes.helpers import save_route
 
 UNREACHED_LIMIT = 1_000_000
 
@@ -19,16 +19,6 @@ def setting_overrides():
             sign_in_codes_per_ip_per_hour=UNREACHED_LIMIT,
             sign_in_codes_per_hour=UNREACHED_LIMIT,
         )
-
-
-@pytest.fixture
-def tokens(app):
-    return create_tokens(app)
-
-
-@pytest.fixture
-def account_client(app, tokens):
-    return create_account_client(app, tokens)
 
 
 @pytest.fixture

@@ -5,16 +5,6 @@ from tests.saved_routes.helpers import create_account_client, save_route
 
 
 @pytest.fixture
-def tokens(app):
-    return create_tokens(app)
-
-
-@pytest.fixture
-def account_client(app, tokens):
-    return create_account_client(app, tokens)
-
-
-@pytest.fixture
 def other_client(app):
     return create_account_client(app, create_tokens(app, OTHER_EMAIL))
 
