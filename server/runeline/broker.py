@@ -18,6 +18,8 @@ from runeline.notifications import CONNECT_ARGUMENTS, Listener
 
 # A trigger on kombu_message notifies this channel.
 MESSAGE_CHANNEL = "broker_messages"
+# Between two waits, a worker checks whether it should shut down.
+MAX_WAIT_S = 0.25
 RUN_JOBS_TASK = "run_queued_jobs"
 PUBLISH_RETRY_POLICY = {"max_retries": 1, "interval_start": 0, "interval_step": 0}
 
@@ -27,13 +29,14 @@ logger = logging.getLogger(__name__)
 class ListeningTransport(Transport):  # type: ignore[misc]
     """Kombu's SQLAlchemy transport for consumers, which waits for NOTIFY instead of sleeping.
 
-    A message arrives within milliseconds, and an idle worker queries once per timeout.
+    A message arrives within milliseconds, and an idle worker sends no queries.
     """
 
     connection_errors = (SQLAlchemyError, psycopg2.Error)
 
     def establish_connection(self) -> Self:
         self.listener = Listener(self.client.hostname, MESSAGE_CHANNEL)
+        self.is_queue_empty = False
         return cast(Self, super().establish_connection())
 
     def close_connection(self, connection: Self) -> None:
@@ -41,12 +44,16 @@ class ListeningTransport(Transport):  # type: ignore[misc]
         super().close_connection(connection)
 
     def drain_events(self, connection: Self, timeout: float | None = None) -> None:
-        # The query below covers every earlier notification.
-        self.listener.receive_payloads(timeout_s=0)
+        """Deliver a message, or raise TimeoutError, after which the worker calls this again."""
+        wait_s = MAX_WAIT_S if self.is_queue_empty else 0
+        if self.listener.receive_payloads(wait_s):
+            self.is_queue_empty = False
+        if self.is_queue_empty:
+            raise TimeoutError
         try:
             super().drain_events(connection, timeout=0)
         except TimeoutError:
-            self.listener.receive_payloads(timeout)
+            self.is_queue_empty = True
             raise
 
 
@@ -64,6 +71,8 @@ def build_broker_config(settings: Settings) -> dict[str, object]:
     return {
         "broker_write_url": f"sqla+{settings.database_url}",
         "broker_read_url": f"listening-sqla+{settings.database_url}",
+        # Each publisher in the pool takes a database connection.
+        "broker_pool_limit": 2,
         "broker_transport_options": {
             "pool_pre_ping": True,
             # Job rows survive the loss of a message, so its commit need not wait for the disk.

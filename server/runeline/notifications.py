@@ -24,7 +24,7 @@ class Listener:
         with self.connection.cursor() as cursor:
             cursor.execute(f"LISTEN {channel}")
 
-    def receive_payloads(self, timeout_s: float | None) -> set[str]:
+    def receive_payloads(self, timeout_s: float) -> set[str]:
         """Return the payloads since the last call, after waiting up to timeout_s for the first."""
         with selectors.DefaultSelector() as selector:
             selector.register(self.connection, selectors.EVENT_READ)

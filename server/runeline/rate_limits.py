@@ -1,6 +1,5 @@
 """Flask-Limiter with counters in PostgreSQL, so that every API process shares them."""
 
-import hmac
 import time
 from datetime import datetime, timedelta
 from ipaddress import IPv6Address, ip_address, ip_network
@@ -16,6 +15,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from runeline.config import get_settings
 from runeline.database import Base, db
+from runeline.digests import compute_digest
 from runeline.errors import ApiError, build_error_response
 
 # A subscriber gets a whole /64, and can use any address in it.
@@ -25,15 +25,10 @@ IPV6_PREFIX_LENGTH = 64
 class RateLimitCounter(Base):
     __tablename__ = "rate_limit_counters"
 
+    # Keys hold client addresses, so only their HMAC is stored.
     key_digest: Mapped[bytes] = mapped_column(primary_key=True)
     hit_count: Mapped[int]
     expires_at: Mapped[datetime]
-
-
-def compute_key_digest(key: str) -> bytes:
-    """Return an HMAC of key, which holds a client address."""
-    secret_key = get_settings().secret_key.get_secret_value()
-    return hmac.digest(secret_key.encode(), key.encode(), "sha256")
 
 
 class PostgresStorage(Storage):
@@ -51,7 +46,7 @@ class PostgresStorage(Storage):
         is_expired = counter.expires_at <= func.now()
         statement = (
             insert(counter)
-            .values(key_digest=compute_key_digest(key), hit_count=amount, expires_at=window_end)
+            .values(key_digest=compute_digest(key), hit_count=amount, expires_at=window_end)
             .on_conflict_do_update(
                 index_elements=[counter.key_digest],
                 set_={
@@ -67,7 +62,7 @@ class PostgresStorage(Storage):
     def read_window(self, key: str) -> tuple[int, float]:
         """Return the hit count and the end of the current window, as a Unix time."""
         statement = select(RateLimitCounter.hit_count, RateLimitCounter.expires_at).where(
-            RateLimitCounter.key_digest == compute_key_digest(key),
+            RateLimitCounter.key_digest == compute_digest(key),
             RateLimitCounter.expires_at > func.now(),
         )
         with db.engine.connect() as connection:
@@ -89,9 +84,7 @@ class PostgresStorage(Storage):
 
     def clear(self, key: str) -> None:
         with db.engine.begin() as connection:
-            connection.execute(
-                delete(RateLimitCounter).filter_by(key_digest=compute_key_digest(key))
-            )
+            connection.execute(delete(RateLimitCounter).filter_by(key_digest=compute_digest(key)))
 
 
 def get_client_network() -> str:

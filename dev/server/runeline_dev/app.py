@@ -5,6 +5,8 @@ from flask_cors import CORS
 
 from runeline.app import create_app
 from runeline.config import Settings, load_settings
+from runeline.path_data.regions import is_start_prepared
+from runeline.search.schemas import Start
 from runeline_dev.canned_jobs import init_canned_jobs
 from runeline_dev.dev_settings import DevSettings
 from runeline_dev.inbox import Inbox, create_inbox_blueprint
@@ -40,8 +42,11 @@ def create_dev_app(
         max_age=PREFLIGHT_MAX_AGE_S,
     )
 
-    @app.get("/dev/config")
-    def get_dev_config() -> dict[str, bool]:
-        return {"hasDemoStreets": has_demo_streets}
+    @app.get("/dev/demo-streets")
+    @app.input(Start, location="query")
+    def check_demo_streets(query_data: Start) -> dict[str, bool]:
+        """Tell the development entries whether the streets at a point are generated."""
+        is_prepared = is_start_prepared(query_data.lat, query_data.lon)
+        return {"isDemo": has_demo_streets and not is_prepared}
 
     return app

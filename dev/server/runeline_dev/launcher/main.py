@@ -1,6 +1,7 @@
 """Starts the API, the workers, the stand-ins and Metro, and stops them all on Ctrl-C."""
 
 import argparse
+import math
 import os
 import signal
 import time
@@ -26,6 +27,7 @@ from runeline_dev.sample_region import seed_extracts, seed_sample_region
 PUBLIC_OVERPASS_URL = "https://overpass-api.de/api/interpreter"
 STOP_SIGNALS = (signal.SIGINT, signal.SIGTERM, signal.SIGHUP)
 POLL_INTERVAL_S = 0.25
+SLOW_START_S = 8
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -81,6 +83,16 @@ def is_server_ready(api_port: int) -> bool:
     return False
 
 
+def wait_until_ready(processes: ProcessGroup, api_port: int) -> None:
+    notice_time = time.monotonic() + SLOW_START_S
+    while not is_server_ready(api_port):
+        processes.check_running()
+        if time.monotonic() > notice_time:
+            print("Waiting for the search worker. On its first start it compiles the search…")
+            notice_time = math.inf
+        time.sleep(POLL_INTERVAL_S)
+
+
 def print_addresses(
     settings: DevSettings, lan_address: str, has_metro: bool, has_demo_streets: bool
 ) -> None:
@@ -123,7 +135,7 @@ def run(arguments: argparse.Namespace, stack: ExitStack) -> None:
     stack.callback(ignore_stop_signals)
     lan_address = services.find_lan_address()
     if has_metro:
-        services.start_metro(processes, settings, lan_address, has_demo_streets)
+        services.start_metro(processes, settings, lan_address)
     with create_command_app(settings.database_url).app_context():
         flask_migrate.upgrade()
         # The search worker compiles its kernels while the first start seeds.
@@ -133,9 +145,7 @@ def run(arguments: argparse.Namespace, stack: ExitStack) -> None:
         db.engine.dispose()
     services.start_api(processes, settings.api_port)
 
-    while not is_server_ready(settings.api_port):
-        processes.check_running()
-        time.sleep(POLL_INTERVAL_S)
+    wait_until_ready(processes, settings.api_port)
     print_addresses(settings, lan_address, has_metro, has_demo_streets)
     while True:
         processes.check_running()

@@ -83,16 +83,13 @@ def start_api(processes: ProcessGroup, port: int) -> None:
     processes.start("API", command, SERVER_DIRECTORY, os.environ)
 
 
-def start_metro(
-    processes: ProcessGroup, settings: DevSettings, lan_address: str, has_demo_streets: bool
-) -> None:
+def start_metro(processes: ProcessGroup, settings: DevSettings, lan_address: str) -> None:
     for project, host, options in (
         ("preview", "localhost", ["--web", f"--port={settings.preview_port}"]),
         ("phone", lan_address, ["--dev-client", f"--port={settings.metro_port}"]),
     ):
         defaults = EXPO_DEFAULTS | {
             "EXPO_PUBLIC_API_URL": f"http://{host}:{settings.api_port}",
-            "EXPO_PUBLIC_DEMO_STREETS": str(has_demo_streets).lower(),
             "REACT_NATIVE_PACKAGER_HOSTNAME": host,
         }
         command = [*EXPO_COMMAND, f"dev/{project}", *options]
