@@ -1,5 +1,7 @@
 """Reads GeoNames dumps: tab-separated UTF-8 without quoting."""
 
+import math
+import re
 import zipfile
 import zlib
 from collections.abc import Iterator
@@ -8,6 +10,8 @@ from typing import NamedTuple
 
 TOWN_COLUMN_COUNT = 19
 ADMIN1_COLUMN_COUNT = 4
+MAX_POPULATION = 10**10
+ADMIN1_CODE = re.compile(r"[A-Z]{2}\.\S+")
 POPULATED_PLACE_CLASS = "P"
 # Historical, abandoned and destroyed places.
 FORMER_PLACE_CODES = frozenset({"PPLH", "PPLQ", "PPLW"})
@@ -52,7 +56,7 @@ def read_rows(path: Path, column_count: int) -> Iterator[tuple[int, list[str]]]:
                 if line.isspace() or line.startswith("#"):
                     continue
                 fields = line.rstrip("\n").split("\t")
-                if len(fields) < column_count:
+                if len(fields) < column_count or any(fields[column_count:]):
                     raise GeoNamesError(
                         f"{path.name}, line {line_number}: expected {column_count} "
                         f"tab-separated columns, got {len(fields)}"
@@ -64,19 +68,28 @@ def read_rows(path: Path, column_count: int) -> Iterator[tuple[int, list[str]]]:
         raise GeoNamesError(f"{path.name}: the zip archive is damaged ({error})") from None
 
 
+def parse_number(text: str, column_name: str, minimum: int, maximum: int) -> float:
+    try:
+        value = float(text)
+    except ValueError:
+        value = math.nan
+    if not minimum <= value <= maximum:
+        raise ValueError(
+            f"{column_name} must be a number from {minimum} to {maximum}, got {text[:20]!r}"
+        )
+    return value
+
+
 def parse_town(fields: list[str]) -> Town:
-    lat, lon = float(fields[4]), float(fields[5])
-    if not (-90 <= lat <= 90 and -180 <= lon <= 180):
-        raise ValueError(f"latitude {lat} or longitude {lon} is out of range")
     feature_code = fields[7].strip()
     return Town(
         name=fields[1].strip(),
         alternate_names=fields[3],
-        lat=lat,
-        lon=lon,
-        country_code=fields[8].strip(),
+        lat=parse_number(fields[4], "latitude", -90, 90),
+        lon=parse_number(fields[5], "longitude", -180, 180),
+        country_code=fields[8].strip().upper(),
         admin1_code=fields[10].strip(),
-        population=max(int(fields[14].strip() or 0), 0),
+        population=int(parse_number(fields[14].strip() or "0", "population", 0, MAX_POPULATION)),
         is_capital=feature_code == "PPLC",
         is_district=feature_code == "PPLX",
     )
@@ -96,7 +109,7 @@ def read_admin1_names(path: Path) -> dict[str, str]:
     """Return the names of admin1CodesASCII.txt by code, such as `AT.06`."""
     names = {}
     for line_number, (code, name, *_) in read_rows(path, ADMIN1_COLUMN_COUNT):
-        if "." not in code:
+        if not ADMIN1_CODE.fullmatch(code.strip()):
             raise GeoNamesError(
                 f"{path.name}, line {line_number}: expected a code such as AT.06, got {code[:20]!r}"
             )

@@ -76,10 +76,11 @@ def test_first_import_restores_the_indexes_of_the_migration(app_context, tmp_pat
 
 BAD_FILES = [
     ("cut.txt", f"{LINZ}\n{LINZ[:30]}".encode(), "cut.txt, line 2: expected 19 tab-separated"),
-    ("north.txt", format_town("North", lat=91).encode(), "line 1: latitude 91.0"),
-    ("nan.txt", format_town("Nowhere", lon="nan").encode(), "longitude nan is out of range"),
-    ("many.txt", format_town("Many", population="many").encode(), "line 1: invalid literal"),
+    ("north.txt", format_town("North", lat=91).encode(), "line 1: latitude must be a number"),
+    ("nan.txt", format_town("Nowhere", lon="nan").encode(), "longitude must be a number"),
+    ("many.txt", format_town("Many", population="many").encode(), "population must be"),
     ("latin.txt", format_town("Köln").encode("latin-1"), "not UTF-8"),
+    ("tab.txt", format_town("Bad\tIschl").encode(), "columns, got 21"),
     ("empty.txt", b"", "no populated place"),
     ("cut.zip", b"PK\x03\x04", "zip archive is damaged"),
 ]
