@@ -14,6 +14,9 @@ interface ScreenHeaderProps {
   trailing?: ReactNode;
 }
 
+/** The header does not scroll, so larger text would leave little room for the content. */
+const MAX_FONT_SCALE = 1.5;
+
 export const BACK_ICON = Platform.OS === 'android' ? 'arrow-back' : 'chevron-back';
 
 /** A compact bar for a screen with `onBack` or `onClose`, otherwise a tab's display title. */
@@ -41,12 +44,16 @@ export function ScreenHeader({ title, detail, onBack, onClose, trailing }: Scree
       )}
       <View style={[styles.titles, !isCompact && styles.displayTitles]}>
         {title && (
-          <AppText variant={isCompact ? 'title' : 'display'} isHeading>
+          <AppText
+            variant={isCompact ? 'title' : 'display'}
+            isHeading
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {title}
           </AppText>
         )}
         {detail && (
-          <AppText variant="detail" color="secondaryText">
+          <AppText variant="detail" color="secondaryText" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {detail}
           </AppText>
         )}
