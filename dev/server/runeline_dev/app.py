@@ -5,8 +5,6 @@ from flask_cors import CORS
 
 from runeline.app import create_app
 from runeline.config import Settings, load_settings
-from runeline.path_data.regions import is_start_prepared
-from runeline.search.schemas import Start
 from runeline_dev.canned_jobs import init_canned_jobs
 from runeline_dev.dev_settings import DevSettings
 from runeline_dev.inbox import Inbox, create_inbox_blueprint
@@ -22,7 +20,6 @@ def create_dev_app(
 ) -> Flask:
     settings = settings or load_settings()
     dev_settings = dev_settings or DevSettings()
-    has_demo_streets = dev_settings.dev_has_demo_streets
 
     inbox = Inbox()
     if dev_settings.dev_has_inbox:
@@ -32,7 +29,7 @@ def create_dev_app(
     app = create_app(settings)
     app.register_blueprint(create_inbox_blueprint(inbox))
     app.register_blueprint(
-        create_tile_blueprint(dev_settings.dev_extract_directory, has_demo_streets)
+        create_tile_blueprint(dev_settings.dev_extract_directory, dev_settings.dev_has_demo_streets)
     )
     init_canned_jobs(app, dev_settings.dev_canned_job)
     CORS(
@@ -41,12 +38,4 @@ def create_dev_app(
         expose_headers=EXPOSED_HEADERS,
         max_age=PREFLIGHT_MAX_AGE_S,
     )
-
-    @app.get("/dev/demo-streets")
-    @app.input(Start, location="query")
-    def check_demo_streets(query_data: Start) -> dict[str, bool]:
-        """Tell the development entries whether the streets at a point are generated."""
-        is_prepared = is_start_prepared(query_data.lat, query_data.lon)
-        return {"isDemo": has_demo_streets and not is_prepared}
-
     return app
