@@ -1,27 +1,27 @@
-/** Renders the map's marker images and the Mapbox logo into assets/map, at 1x and 3x. */
+/** Renders the map's marker images and the Mapbox logo into assets/map. */
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 
+import { IMAGE_PIXEL_RATIO } from '../src/services/map/pointOverlays';
 import { mapColors, type MapColors } from '../src/theme/mapColors';
 import { findChromium } from './findChromium';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../assets/map');
-const PIXEL_RATIOS = [1, 3];
 
 function createSvg(width: number, height: number, content: string): string {
   return `<svg width="${width}" height="${height}" stroke-linecap="round" stroke-linejoin="round">${content}</svg>`;
 }
 
-/** The arrow points up. The chevron points right, which MapLibre aligns with the line. */
+/** The arrow and the chevron point up; their layers rotate them. */
 function createMarkerSvgs({
   casing,
   marker,
   markerText,
   route,
 }: MapColors): Record<string, string> {
-  const chevronPath = 'd="M6.5 5L11.5 9.5L6.5 14" fill="none"';
+  const chevronPath = 'd="M4.5 11.5L9 6.5L13.5 11.5" fill="none"';
   return {
     arrow: createSvg(
       24,
@@ -30,7 +30,7 @@ function createMarkerSvgs({
     ),
     chevron: createSvg(
       18,
-      19,
+      18,
       `<path ${chevronPath} stroke="${route}" stroke-width="6.5"/>
        <path ${chevronPath} stroke="${casing}" stroke-width="2.5"/>`,
     ),
@@ -68,14 +68,11 @@ function collectSvgs(): [name: string, svg: string][] {
 
 async function renderImages(): Promise<void> {
   const browser = await chromium.launch({ executablePath: findChromium() });
-  for (const pixelRatio of PIXEL_RATIOS) {
-    const page = await browser.newPage({ deviceScaleFactor: pixelRatio });
-    const suffix = pixelRatio === 1 ? '' : `@${pixelRatio}x`;
-    for (const [name, svg] of collectSvgs()) {
-      await page.setContent(svg);
-      const outputPath = path.join(OUTPUT_DIRECTORY, `${name}${suffix}.png`);
-      await page.locator('svg').screenshot({ path: outputPath, omitBackground: true });
-    }
+  const page = await browser.newPage({ deviceScaleFactor: IMAGE_PIXEL_RATIO });
+  for (const [name, svg] of collectSvgs()) {
+    await page.setContent(svg);
+    const outputPath = path.join(OUTPUT_DIRECTORY, `${name}.png`);
+    await page.locator('svg').screenshot({ path: outputPath, omitBackground: true });
   }
   await browser.close();
 }

@@ -1,12 +1,8 @@
 import { openApp, openTab, pressButton } from '../support/app';
-import {
-  chooseTown,
-  dragMap,
-  openBestSuggestion,
-  pinStart,
-  typePlace,
-  waitForMap,
-} from '../support/map';
+import { fetchExamples } from '../support/library';
+import { chooseTown, dragMap, pinStart, typePlace, waitForMap } from '../support/map';
+import { pressRadio } from '../support/planner';
+import { openBestSuggestion } from '../support/routeDetail';
 import { expect, scene } from './scene';
 
 /** Name a town of an extract in DEV_EXTRACT_DIRECTORY to see its parks and water too. */
@@ -25,7 +21,7 @@ async function openRoute(page, t, motifId = 'heart') {
   await openApp(page);
   await chooseTown(page, t, TOWN_NAME);
   await pressButton(page, t('map:home.next'));
-  await page.getByRole('radio', { name: t(`common:motifs.${motifId}`) }).click();
+  await pressRadio(page, t(`common:motifs.${motifId}`));
   return openBestSuggestion(page, t);
 }
 
@@ -84,7 +80,7 @@ mapScene('home while locating', async ({ page, context, t, captureMap }) => {
 mapScene('route detail', async ({ page, context, t, capture, captureMap }) => {
   const { coordinates } = await openRoute(page, t);
   await captureMap('route-north-up');
-  await page.getByRole('radio', { name: t('map:route.orientation.upright') }).click();
+  await pressRadio(page, t('map:route.orientation.upright'));
   await captureMap('route-upright');
   await dragMap(page);
   await captureMap('route-panned');
@@ -130,6 +126,18 @@ mapScene('example route', async ({ page, t, captureMap }) => {
   await captureMap('route-example');
 });
 
+mapScene('route with a separate finish', async ({ page, t, captureMap }) => {
+  const [example] = await fetchExamples();
+  const coordinates = example.coordinates.slice(0, Math.floor(example.coordinates.length * 0.8));
+  await page.route('**/examples', async (route) =>
+    route.fulfill({ response: await route.fetch(), json: [{ ...example, coordinates }] }),
+  );
+  await openApp(page);
+  await openTab(page, t('common:tabs.examples'));
+  await page.getByTestId('example').click();
+  await captureMap('route-open-shape');
+});
+
 mapScene('wide layout', async ({ page, t, captureMap }) => {
   await page.setViewportSize({ width: 1024, height: 768 });
   await openApp(page);
@@ -137,6 +145,6 @@ mapScene('wide layout', async ({ page, t, captureMap }) => {
   await captureMap('home-wide');
   await pressButton(page, t('map:home.next'));
   await openBestSuggestion(page, t);
-  await page.getByRole('radio', { name: t('map:route.orientation.upright') }).click();
+  await pressRadio(page, t('map:route.orientation.upright'));
   await captureMap('route-wide');
 });

@@ -12,7 +12,11 @@ import { PanelContent } from '../components/map/PanelContent';
 import type { Coordinate } from '../geometry/coordinates';
 import { useDeviceLocation } from '../hooks/useDeviceLocation';
 import { useIsOnline } from '../hooks/useIsOnline';
+import { useLayout } from '../hooks/useLayout';
 import { useStartSelection } from '../hooks/useStartSelection';
+
+/** On a shorter screen, a location notice takes the heading's place so that Next stays in view. */
+const MIN_HEIGHT_FOR_HEADING_AND_NOTICE = 740;
 
 export function HomeScreen() {
   const { t } = useTranslation('map');
@@ -22,6 +26,8 @@ export function HomeScreen() {
   const location = useDeviceLocation();
   const [search, setSearch] = useState<{ mapCenter: Coordinate | null } | null>(null);
   const isSearchOpen = search !== null && isOnline;
+  const isShort = useLayout().height < MIN_HEIGHT_FOR_HEADING_AND_NOTICE;
+  const hasHeading = !isSearchOpen && !(isShort && location.problem);
 
   function openSearch() {
     location.reset();
@@ -51,7 +57,7 @@ export function HomeScreen() {
       onPress={handleMapPress}
     >
       <PanelContent>
-        {!isSearchOpen && <StartHeading start={start} isOnline={isOnline} />}
+        {hasHeading && <StartHeading start={start} isOnline={isOnline} />}
         {location.problem && <LocationNotice screen="home" problem={location.problem} />}
         <PlaceSearchField
           isOpen={isSearchOpen}

@@ -1,4 +1,5 @@
 import {
+  getDirectionMarks,
   getDistanceToRouteM,
   getFinishDistanceM,
   getKilometerMarks,
@@ -35,6 +36,25 @@ describe('getKilometerMarks', () => {
 
   it('measures the short way across the antimeridian', () => {
     expect(getKilometerMarks(createSquare(1100, ANTIMERIDIAN_ORIGIN))).toHaveLength(4);
+  });
+});
+
+describe('getDirectionMarks', () => {
+  const getBearings = (line) =>
+    getDirectionMarks(line, 100).map(({ bearing }) => Math.round(bearing));
+
+  it('gives each interval a mark in the direction of travel', () => {
+    expect(getBearings(createSquare(200))).toEqual([90, 90, 0, 0, 270, 270, 180, 180]);
+  });
+
+  it('ignores a short jog in the middle of an interval', () => {
+    const line = createLine([
+      [0, 0],
+      [48, 0],
+      [48, 4],
+      [96, 4],
+    ]);
+    expect(getBearings(line)).toEqual([90]);
   });
 });
 

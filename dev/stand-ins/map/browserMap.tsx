@@ -37,9 +37,8 @@ function exposeState(map: MapLibreMap): void {
 async function addImages(map: MapLibreMap, images: MapViewProps['images']): Promise<void> {
   await Promise.all(
     Object.entries(images).map(async ([name, assetModule]) => {
-      const { uri, width } = Asset.fromModule(assetModule);
-      const { data } = await map.loadImage(uri);
-      map.addImage(name, data, { pixelRatio: data.width / (width ?? data.width) });
+      const { data } = await map.loadImage(Asset.fromModule(assetModule).uri);
+      map.addImage(name, data);
     }),
   );
 }

@@ -38,11 +38,10 @@ function PlaceRow({ place: { name, region }, onPress }: { place: Place; onPress:
 interface SearchMessageProps {
   icon: IconName;
   message: string;
-  onRetry?: () => void;
+  action?: { label: string; onPress: () => void };
 }
 
-function SearchMessage({ icon, message, onRetry }: SearchMessageProps) {
-  const { t } = useTranslation('common');
+function SearchMessage({ icon, message, action }: SearchMessageProps) {
   const styles = useStyles();
   useAnnouncement(message);
   return (
@@ -51,7 +50,7 @@ function SearchMessage({ icon, message, onRetry }: SearchMessageProps) {
       <AppText color="secondaryText" align="center">
         {message}
       </AppText>
-      {onRetry && <Button variant="secondary" label={t('actions.tryAgain')} onPress={onRetry} />}
+      {action && <Button variant="secondary" {...action} />}
     </View>
   );
 }
@@ -59,23 +58,31 @@ function SearchMessage({ icon, message, onRetry }: SearchMessageProps) {
 interface PlaceResultsProps {
   search: PlaceSearch;
   onSelect: (place: Place) => void;
+  onClose: () => void;
 }
 
 /** The rows of the place search, or the message that takes their place. */
-export function PlaceResults({ search: { status, places, retry }, onSelect }: PlaceResultsProps) {
-  const { t } = useTranslation('map');
+export function PlaceResults({
+  search: { status, places, retry },
+  onSelect,
+  onClose,
+}: PlaceResultsProps) {
+  const { t } = useTranslation(['map', 'common']);
   const styles = useStyles();
   const count = places.length;
   useAnnouncement(status === 'done' && count > 0 ? t('search.resultCount', { count }) : null);
 
   if (status === 'idle') return <SearchMessage icon="map-outline" message={t('search.prompt')} />;
   if (status === 'failed') {
+    const action = { label: t('common:actions.tryAgain'), onPress: retry };
     return (
-      <SearchMessage icon="alert-circle-outline" message={t('search.failed')} onRetry={retry} />
+      <SearchMessage icon="alert-circle-outline" message={t('search.failed')} action={action} />
     );
   }
   if (count === 0) {
-    return status === 'done' && <SearchMessage icon="search-outline" message={t('search.empty')} />;
+    if (status === 'searching') return null;
+    const action = { label: t('common:actions.goToMap'), onPress: onClose };
+    return <SearchMessage icon="search-outline" message={t('search.empty')} action={action} />;
   }
   return (
     <View>

@@ -6,7 +6,7 @@ import type { Coordinate } from '../../geometry/coordinates';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { MAX_QUERY_LENGTH, usePlaceSearch, type Place } from '../../hooks/usePlaceSearch';
 import { sizes, spacing } from '../../theme';
-import { IconButton, Spinner, TextField } from '../common';
+import { BACK_ICON, IconButton, Spinner, TextField } from '../common';
 import { PlaceResults } from './PlaceResults';
 
 interface PlaceSearchFieldProps {
@@ -71,7 +71,7 @@ export function PlaceSearchField({
       <View style={styles.row}>
         {isOpen && (
           <IconButton
-            icon="chevron-back"
+            icon={BACK_ICON}
             label={t('search.close')}
             onPress={closeSearch}
             style={styles.closeButton}
@@ -96,7 +96,7 @@ export function PlaceSearchField({
           />
         </View>
       </View>
-      {isOpen && <PlaceResults search={search} onSelect={selectPlace} />}
+      {isOpen && <PlaceResults search={search} onSelect={selectPlace} onClose={closeSearch} />}
     </>
   );
 }

@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { Image, Linking, Pressable, StyleSheet, View } from 'react-native';
 
 import mapboxLogo from '../../../assets/map/mapbox-logo.png';
+import { CREDITS } from '../../services/credits';
 import { breakpoints, radii, sizes, spacing, textStyles } from '../../theme';
 import { AppText, GlassPanel } from '../common';
 
 const LINKS = [
-  { key: 'mapbox', url: 'https://www.mapbox.com/about/maps/' },
-  { key: 'openStreetMap', url: 'https://www.openstreetmap.org/copyright' },
+  { key: 'mapbox', url: CREDITS.mapbox.url },
+  { key: 'openStreetMap', url: CREDITS.openStreetMap.url },
   { key: 'improve', url: 'https://www.mapbox.com/map-feedback/' },
 ] as const;
 
@@ -65,9 +66,9 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   centeredRow: { justifyContent: 'center' },
-  logo: { width: 69, height: 18 },
+  logo: { width: 65, height: 17 },
   links: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1 },
-  glassLinks: { paddingHorizontal: spacing.xs },
+  glassLinks: { paddingHorizontal: 3 },
   link: { paddingHorizontal: 3, paddingVertical: spacing.xs },
   pressedLink: { opacity: 0.6 },
 });

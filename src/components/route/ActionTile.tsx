@@ -47,7 +47,7 @@ export function ActionTile({
       {...pressableProps}
     >
       {isBusy ? <Spinner color={text} /> : <Icon name={icon} color={text} />}
-      <AppText variant="caption" color={text} align="center">
+      <AppText variant="caption" color={text} align="center" style={styles.label}>
         {label}
       </AppText>
     </PressableScale>
@@ -64,6 +64,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     borderCurve: 'continuous',
   },
-  rowTile: { flex: 1, gap: spacing.xs },
+  // Tiles are equally wide, unless a long label needs more room to stay on one line.
+  rowTile: { flexGrow: 1, flexShrink: 1, minWidth: 84, gap: spacing.xs },
+  label: { flexShrink: 1 },
   stackedTile: { flexDirection: 'row', gap: spacing.sm },
 });

@@ -3,25 +3,38 @@ import { StyleSheet, View } from 'react-native';
 
 import { getFinishDistanceM } from '../../geometry/routeLine';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useLayout } from '../../hooks/useLayout';
 import type { RouteView } from '../../services/routes/routeView';
 import { fontFamilies, spacing } from '../../theme';
 import { AppText, Chip } from '../common';
 
-/** Lines may break between facts, but not before a separator. */
-const SEPARATOR = '\u00A0· ';
+const NO_BREAK_SPACE = '\u00A0';
 
 /** The route's figures, and what a runner will meet on it. Unknown and zero values are omitted. */
 export function RouteFacts({ route }: { route: RouteView }) {
   const { t } = useTranslation('map');
   const { formatKm, formatSpokenKm, formatMeters, formatPercent } = useFormatters();
+  const { isLargeText } = useLayout();
   const { distanceKm, deviationPct, details, coordinates, kind } = route;
 
-  const deviation = t('route.deviation', { percent: formatPercent(deviationPct) });
-  const figures = [formatKm(distanceKm), deviation];
-  const spokenFigures = [formatSpokenKm(distanceKm), deviation];
+  const figures = [formatKm(distanceKm)];
+  const spokenFigures = [formatSpokenKm(distanceKm)];
+  // The runner never chose an example's target distance.
+  if (kind !== 'example') {
+    const deviation = t('route.deviation', { percent: formatPercent(deviationPct) });
+    figures.push(deviation);
+    spokenFigures.push(deviation);
+  }
   if (details) {
     figures.push(t('route.match', { score: details.score }));
     spokenFigures.push(t('route.spokenMatch', { score: details.score }));
+  }
+
+  /** Lines break only between facts, unless the text is so large that one fact may not fit. */
+  function joinFacts(facts: string[]): string {
+    return facts
+      .map((fact) => (isLargeText ? fact : fact.replaceAll(' ', NO_BREAK_SPACE)))
+      .join(`${NO_BREAK_SPACE}· `);
   }
 
   function describeDistance(
@@ -44,11 +57,11 @@ export function RouteFacts({ route }: { route: RouteView }) {
   return (
     <View style={styles.facts}>
       <AppText variant="detail" aria-label={spokenFigures.join(', ')} style={styles.figures}>
-        {figures.join(SEPARATOR)}
+        {joinFacts(figures)}
       </AppText>
       {notes.length > 0 && (
         <AppText variant="detail" color="secondaryText" aria-label={notes.join(', ')}>
-          {notes.join(SEPARATOR)}
+          {joinFacts(notes)}
         </AppText>
       )}
       {kind === 'example' && (

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
-import { IconButton, SegmentedControl } from '../common';
+import { BACK_ICON, IconButton, SegmentedControl } from '../common';
 
 export type MapOrientation = 'north' | 'upright';
 
@@ -18,7 +18,7 @@ export function RouteTopBar({ orientation, onOrientationChange, onBack }: RouteT
     <View style={styles.bar}>
       <IconButton
         variant="glass"
-        icon="chevron-back"
+        icon={BACK_ICON}
         label={t('common:actions.back')}
         onPress={onBack}
       />

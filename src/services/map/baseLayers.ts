@@ -44,14 +44,14 @@ const ROAD_RANKS: RoadRank[] = [
     classes: ['street', 'street_limited', 'pedestrian'],
     color: 'street',
     minzoom: 11,
-    widths: { 11: 0.5, 13: 1.6, 16: 7, 19: 26 },
+    widths: { 11: 0.4, 13: 2, 16: 8, 19: 26 },
   },
   {
     id: 'secondary',
     classes: ['secondary', 'secondary_link', 'tertiary', 'tertiary_link'],
     color: 'street',
     minzoom: 8,
-    widths: { 8: 0.4, 13: 3, 16: 10, 19: 32 },
+    widths: { 8: 0.4, 13: 3.6, 16: 11, 19: 32 },
   },
   {
     id: 'ramp',
@@ -65,15 +65,22 @@ const ROAD_RANKS: RoadRank[] = [
     classes: ['motorway', 'trunk', 'primary'],
     color: 'mainRoad',
     minzoom: 5,
-    widths: { 5: 0.5, 10: 1.6, 13: 4, 16: 12, 19: 38 },
+    widths: { 5: 0.5, 10: 1.6, 13: 4.6, 16: 13, 19: 38 },
   },
 ];
 
-const CASING_WIDTH = 1;
+const CASING_WIDTH = 1.4;
+
+/** Separately mapped pavements would only outline each street with dashes. */
+const TRAIL_FILTER: ExpressionSpecification = [
+  'all',
+  matchClasses(['path', 'track']),
+  ['match', ['get', 'type'], ['sidewalk', 'crossing'], false, true],
+];
 
 function createRoadLayer(
   id: string,
-  classes: string[],
+  filter: ExpressionSpecification,
   minzoom: number,
   paint: LineLayerSpecification['paint'],
 ): LineLayerSpecification {
@@ -85,7 +92,7 @@ function createRoadLayer(
     minzoom,
     filter: [
       'all',
-      matchClasses(classes),
+      filter,
       ['!=', ['get', 'structure'], 'tunnel'],
       ['match', ['geometry-type'], ['LineString', 'MultiLineString'], true, false],
     ],
@@ -137,25 +144,25 @@ function createAreaLayers(colors: MapColors): LayerSpecification[] {
 export function createBaseLayers(colors: MapColors): LayerSpecification[] {
   return [
     ...createAreaLayers(colors),
-    createRoadLayer('rail', ['major_rail'], 11, {
+    createRoadLayer('rail', matchClasses(['major_rail']), 11, {
       'line-color': colors.trail,
       'line-opacity': 0.22,
       'line-width': interpolateByZoom({ 11: 0.5, 18: 2 }),
     }),
     ...ROAD_RANKS.map(({ id, classes, minzoom, widths }) =>
-      createRoadLayer(`road-${id}-casing`, classes, minzoom, {
+      createRoadLayer(`road-${id}-casing`, matchClasses(classes), minzoom, {
         'line-color': colors.roadCasing,
         'line-width': interpolateByZoom(widths, CASING_WIDTH),
       }),
     ),
-    createRoadLayer('trail', ['path', 'track'], 13, {
+    createRoadLayer('trail', TRAIL_FILTER, 13, {
       'line-color': colors.trail,
-      'line-opacity': interpolateByZoom({ 13: 0.3, 17: 0.8 }),
+      'line-opacity': interpolateByZoom({ 13: 0.25, 17: 0.75 }),
       'line-width': interpolateByZoom({ 13: 0.6, 16: 1, 19: 2 }),
       'line-dasharray': [2.5, 2],
     }),
     ...ROAD_RANKS.map(({ id, classes, color, minzoom, widths }) =>
-      createRoadLayer(`road-${id}`, classes, minzoom, {
+      createRoadLayer(`road-${id}`, matchClasses(classes), minzoom, {
         'line-color': colors[color],
         'line-width': interpolateByZoom(widths),
       }),

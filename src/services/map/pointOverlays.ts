@@ -7,9 +7,13 @@ import type { MapOverlay, OverlayLayer } from '../../platform/map';
 import type { ColorScheme } from '../../theme/colors';
 import { mapColors } from '../../theme/mapColors';
 
-export const ALWAYS_VISIBLE_ICON = {
+/** Pixels per point in the marker images. `icon-offset` is measured in those pixels. */
+export const IMAGE_PIXEL_RATIO = 3;
+
+/** Every marker is drawn at its size in points, and never hidden by another symbol. */
+export const MARKER_LAYOUT = {
+  'icon-size': 1 / IMAGE_PIXEL_RATIO,
   'icon-allow-overlap': true,
-  'icon-ignore-placement': true,
 } as const;
 
 interface OverlayPoint {
@@ -46,10 +50,10 @@ export function createPinOverlay(start: { lat: number; lon: number } | null): Ma
       source,
       // The image's anchor dot lies 6 points above its bottom edge.
       layout: {
+        ...MARKER_LAYOUT,
         'icon-image': 'pin',
         'icon-anchor': 'bottom',
-        'icon-offset': [0, 6],
-        'icon-allow-overlap': true,
+        'icon-offset': [0, 6 * IMAGE_PIXEL_RATIO],
       },
     },
   ]);

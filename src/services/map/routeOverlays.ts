@@ -4,6 +4,7 @@ import type { GeoJsonProperties } from 'geojson';
 import { getMetersPerPoint } from '../../geometry/camera';
 import { unwrapCoordinates, type Coordinate } from '../../geometry/coordinates';
 import {
+  getDirectionMarks,
   getEndpoints,
   getFinishDistanceM,
   getKilometerMarks,
@@ -12,12 +13,14 @@ import {
 import type { MapFonts, MapOverlay, OverlayLayer } from '../../platform/map';
 import type { ColorScheme } from '../../theme/colors';
 import { mapColors, type MapColors } from '../../theme/mapColors';
-import { ALWAYS_VISIBLE_ICON, createPointOverlay } from './pointOverlays';
+import { createPointOverlay, IMAGE_PIXEL_RATIO, MARKER_LAYOUT } from './pointOverlays';
 import { interpolateByZoom } from './zoomExpression';
 
 const ROUTE_WIDTHS = { 11: 3, 14: 5, 17: 8 };
 const CASING_WIDTH = 4;
 const DIRECTION_MIN_ZOOM = 15;
+/** About 96 points at zoom 16. A whole number per kilometre avoids the kilometre marks. */
+const CHEVRON_SPACING_M = 1000 / 12;
 
 /** The distance on the screen from the start to the middle of its arrow, in points. */
 const ARROW_OFFSET = 26;
@@ -53,21 +56,33 @@ function createLineOverlay(coordinates: Coordinate[], scheme: ColorScheme): MapO
         id: 'route-line',
         paint: { 'line-color': colors.route, 'line-width': interpolateByZoom(ROUTE_WIDTHS) },
       },
-      {
-        id: 'route-chevrons',
-        type: 'symbol',
-        source,
-        minzoom: DIRECTION_MIN_ZOOM,
-        layout: {
-          ...ALWAYS_VISIBLE_ICON,
-          'symbol-placement': 'line',
-          'symbol-spacing': 96,
-          'icon-image': 'chevron',
-          'icon-rotation-alignment': 'map',
-        },
-      },
     ],
   };
+}
+
+/** The chevrons are points, because MapLibre's placement along a line also puts them on corners. */
+function createChevronOverlay(coordinates: Coordinate[]): MapOverlay {
+  const source = 'chevrons';
+  const points = getDirectionMarks(coordinates, CHEVRON_SPACING_M).map(
+    ({ coordinate, bearing }, index) => ({
+      coordinate,
+      properties: { bearing, minZoom: DIRECTION_MIN_ZOOM + (index % 2) },
+    }),
+  );
+  const layers = [DIRECTION_MIN_ZOOM, DIRECTION_MIN_ZOOM + 1].map<OverlayLayer>((minzoom) => ({
+    id: `chevrons-from-zoom-${minzoom}`,
+    type: 'symbol',
+    source,
+    minzoom,
+    filter: ['==', ['get', 'minZoom'], minzoom],
+    layout: {
+      ...MARKER_LAYOUT,
+      'icon-image': 'chevron',
+      'icon-rotate': ['get', 'bearing'],
+      'icon-rotation-alignment': 'map',
+    },
+  }));
+  return createPointOverlay(source, points, layers);
 }
 
 /** The marks have their own source because a glyph that fails to load hides its whole source. */
@@ -88,8 +103,8 @@ function createKilometerOverlay(
       source,
       minzoom: DIRECTION_MIN_ZOOM,
       layout: {
+        ...MARKER_LAYOUT,
         'icon-image': 'kilometer',
-        'icon-allow-overlap': true,
         'text-field': ['get', 'label'],
         'text-font': [fonts.bold],
         'text-size': 12,
@@ -120,6 +135,11 @@ const ARROW_ROTATION: ExpressionSpecification = [
   ]),
 ];
 
+/** At full size, the start would hide a corner of a route that is drawn small. */
+function scaleStartMarker(fullSize: number): ExpressionSpecification {
+  return interpolateByZoom({ 12: 0.7 * fullSize, 13: fullSize });
+}
+
 function createStartOverlay(coordinates: Coordinate[], colors: MapColors): MapOverlay {
   const source = 'start';
   const { start } = getEndpoints(coordinates);
@@ -133,9 +153,10 @@ function createStartOverlay(coordinates: Coordinate[], colors: MapColors): MapOv
         type: 'symbol',
         source,
         layout: {
-          ...ALWAYS_VISIBLE_ICON,
+          ...MARKER_LAYOUT,
           'icon-image': 'arrow',
-          'icon-offset': [0, -ARROW_OFFSET],
+          'icon-size': scaleStartMarker(MARKER_LAYOUT['icon-size']),
+          'icon-offset': [0, -ARROW_OFFSET * IMAGE_PIXEL_RATIO],
           'icon-rotate': ARROW_ROTATION,
           'icon-rotation-alignment': 'map',
         },
@@ -145,7 +166,7 @@ function createStartOverlay(coordinates: Coordinate[], colors: MapColors): MapOv
         type: 'circle',
         source,
         paint: {
-          'circle-radius': 10,
+          'circle-radius': scaleStartMarker(10),
           'circle-color': colors.marker,
           'circle-stroke-width': 3,
           'circle-stroke-color': colors.casing,
@@ -163,7 +184,7 @@ function createFinishOverlay(coordinates: Coordinate[]): MapOverlay {
       id: 'finish-marker',
       type: 'symbol',
       source,
-      layout: { ...ALWAYS_VISIBLE_ICON, 'icon-image': 'finish' },
+      layout: { ...MARKER_LAYOUT, 'icon-image': 'finish' },
     },
   ]);
 }
@@ -178,6 +199,7 @@ export function createRouteOverlays(
   const coordinates = unwrapCoordinates(routeCoordinates);
   return [
     createLineOverlay(coordinates, scheme),
+    createChevronOverlay(coordinates),
     ...(fonts ? [createKilometerOverlay(coordinates, colors, fonts)] : []),
     createFinishOverlay(coordinates),
     createStartOverlay(coordinates, colors),
