@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useHaptics } from './useHaptics';
 import { useStackNavigation } from '../navigation/useStackNavigation';
 import { deleteAccount, signOut } from '../services/auth/authApi';
 import { showToast } from '../services/toast';
+import { useHaptics } from './useHaptics';
 
 export function useSignOut(): () => void {
   const { t } = useTranslation('library');
@@ -23,7 +23,7 @@ export function useDeleteAccount() {
     mutationFn: deleteAccount,
     onSuccess: () => {
       navigation.popTo('Tabs', { screen: 'Map' });
-      showToast(t('account.deleted'), 'checkmark-circle');
+      showToast(t('account.deleted'));
     },
     onError: () => playHaptic('error'),
   });

@@ -1,9 +1,9 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { useSavedRoutesQuery } from './useSavedRoutes';
 import { MODAL_TRANSITION_MS } from '../services/modalTransition';
 import { isAtRouteLimit } from '../services/savedRoutes/savedRoute';
+import { useSavedRoutesQuery } from './useSavedRoutes';
 
 /**
  * While `isEnabled`, returns to the route below once the server has confirmed a free slot. There,

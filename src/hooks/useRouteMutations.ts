@@ -1,7 +1,5 @@
 import { useMutation, type UseMutationOptions } from '@tanstack/react-query';
 
-import { useHaptics } from './useHaptics';
-import { DELETE_ROUTE_MUTATION_KEY } from './useSavedRoutes';
 import { useAdapters } from '../platform/PlatformContext';
 import { isSessionEndedError } from '../services/auth/authInterceptors';
 import type { RouteView } from '../services/routes/routeView';
@@ -9,6 +7,8 @@ import { fetchGpxFile, type ExportedRoute } from '../services/savedRoutes/gpxExp
 import { deleteRoute, renameRoute, saveRoute } from '../services/savedRoutes/savedRoutesApi';
 import { invalidateCachedRoutes } from '../services/savedRoutes/savedRoutesCache';
 import { ensureSignedIn } from '../stores/signInPromptStore';
+import { DELETE_ROUTE_MUTATION_KEY } from './useSavedRoutes';
+import { useHaptics } from './useHaptics';
 
 /** These run even if the calling component has unmounted. */
 interface OutcomeHandlers {

@@ -1,14 +1,14 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useHaptics } from './useHaptics';
-import { useSaveRoute } from './useRouteMutations';
-import { useSavedRoutesQuery } from './useSavedRoutes';
 import { useStackNavigation } from '../navigation/useStackNavigation';
 import { hasErrorCode } from '../services/api/apiError';
 import { isSessionEndedError } from '../services/auth/authInterceptors';
 import type { RouteView } from '../services/routes/routeView';
 import { isAtRouteLimit, ROUTE_LIMIT_CODE } from '../services/savedRoutes/savedRoute';
 import { ensureSignedIn } from '../stores/signInPromptStore';
+import { useSavedRoutesQuery } from './useSavedRoutes';
+import { useSaveRoute } from './useRouteMutations';
+import { useHaptics } from './useHaptics';
 
 /** `name` and `limit` show a dialog. During `freeSlot`, My routes covers the route. */
 type SaveStep = 'idle' | 'name' | 'limit' | 'freeSlot';

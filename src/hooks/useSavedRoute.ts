@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
-import { useSavedRoutes } from './useSavedRoutes';
 import type { RouteView } from '../services/routes/routeView';
 import { deriveSavedRouteId, type SavedRoute } from '../services/savedRoutes/savedRoute';
 import { useSessionStore } from '../stores/sessionStore';
+import { useSavedRoutes } from './useSavedRoutes';
 
 /** Returns the user's saved copy of `route`, or undefined if there is none. */
 export function useSavedRoute(route: RouteView): SavedRoute | undefined {

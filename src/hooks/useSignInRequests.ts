@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from './useErrorMessage';
-import { useHaptics } from './useHaptics';
 import type libraryStrings from '../i18n/locales/en/library.json';
 import { ApiError } from '../services/api/apiError';
 import { sendSignInCode, signInWithCode } from '../services/auth/authApi';
 import { useSettingsStore } from '../stores/settingsStore';
+import { useHaptics } from './useHaptics';
+import { useErrorMessage } from './useErrorMessage';
 
 /** A code that is in the user's inbox. */
 export interface SentCode {

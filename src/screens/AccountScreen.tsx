@@ -45,10 +45,10 @@ export function AccountScreen() {
       {session && <SessionActions key={session.userId} />}
       <CreditsGroup />
       <View style={styles.footer}>
-        <AppText variant="detail" color="secondaryText" align="center">
+        <AppText variant="detail" color="secondaryText">
           {t('account.privacy')}
         </AppText>
-        <AppText variant="caption" color="secondaryText" align="center">
+        <AppText variant="caption" color="secondaryText">
           {t('account.version', { version: Constants.expoConfig?.version })}
         </AppText>
       </View>

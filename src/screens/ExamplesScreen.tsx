@@ -33,7 +33,7 @@ export function ExamplesScreen() {
     }
     if (examples.length > 0) return <ExampleList examples={examples} />;
     return (
-      <MessageView motifId="leaf" title={t('examples.empty')}>
+      <MessageView motifId="fish" title={t('examples.empty')}>
         <Button
           label={t('common:actions.goToMap')}
           onPress={() => navigation.popTo('Tabs', { screen: 'Map' })}

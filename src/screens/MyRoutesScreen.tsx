@@ -64,7 +64,7 @@ export function MyRoutesScreen() {
           title={t('signIn.reasons.sync')}
           body={t('myRoutes.guestBody', { limit: MAX_ROUTE_COUNT })}
         >
-          <Button label={t('common:actions.signIn')} onPress={() => requestSignIn('sync')} />
+          <Button label={t('common:actions.signIn')} onPress={() => void requestSignIn('sync')} />
         </MessageView>
       );
     }

@@ -60,5 +60,5 @@ export function SignInScreen({ navigation, route }: RootStackScreenProps<'SignIn
 }
 
 const styles = StyleSheet.create({
-  content: { maxWidth: FORM_MAX_WIDTH, paddingHorizontal: spacing.xl },
+  content: { maxWidth: FORM_MAX_WIDTH, paddingTop: spacing.sm },
 });

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
-import { getSession } from './sessionStore';
 import { MODAL_TRANSITION_MS } from '../services/modalTransition';
+import { getSession } from './sessionStore';
 
 export type SignInReason = 'save' | 'export' | 'sync' | 'expired';
 

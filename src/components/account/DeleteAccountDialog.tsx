@@ -53,8 +53,6 @@ export function DeleteAccountDialog({ isVisible, onClose }: DeleteAccountDialogP
     >
       <ConfirmationField
         label={t('account.deleteLabel')}
-        isLabelHidden
-        placeholder={CONFIRMATION_WORD}
         value={field.value}
         onChangeText={field.onChange}
         enterKeyHint="done"

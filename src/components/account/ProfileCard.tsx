@@ -34,7 +34,7 @@ export function ProfileCard({ email }: { email: string | undefined }) {
     <PressableScale
       aria-label={t('common:actions.signIn')}
       accessibilityHint={t('signIn.reasons.sync')}
-      onPress={() => requestSignIn('sync')}
+      onPress={() => void requestSignIn('sync')}
       style={styles.card}
     >
       {avatar}

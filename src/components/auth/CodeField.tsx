@@ -1,4 +1,4 @@
-import { useState, type Ref } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
@@ -11,7 +11,6 @@ const CELL_HEIGHT = 56;
 const CELL_INDEXES = Array.from({ length: CODE_LENGTH }, (_, index) => index);
 
 interface CodeFieldProps {
-  ref: Ref<TextInput>;
   code: string;
   hint: string;
   error: string | null;
@@ -20,7 +19,7 @@ interface CodeFieldProps {
 }
 
 /** Six cells under one invisible input, which receives typing, pasting and autofill. */
-export function CodeField({ ref, code, hint, error, disabled, onChange }: CodeFieldProps) {
+export function CodeField({ code, hint, error, disabled, onChange }: CodeFieldProps) {
   const { t } = useTranslation('library');
   const styles = useStyles();
   const { scheme } = useTheme();
@@ -29,7 +28,7 @@ export function CodeField({ ref, code, hint, error, disabled, onChange }: CodeFi
 
   // No `maxLength`: it would cut a pasted "123 456" before the space is removed.
   const inputProps = {
-    ref,
+    autoFocus: true,
     value: code,
     editable: !disabled,
     inputMode: 'numeric',

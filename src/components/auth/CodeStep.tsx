@@ -1,20 +1,18 @@
-import { useRef } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { CodeField } from './CodeField';
-import { ResendButton } from './ResendButton';
-import { SignInHeading } from './SignInHeading';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useFocusAfterTransition } from '../../hooks/useFocusAfterTransition';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useVerifyCode, type SentCode } from '../../hooks/useSignInRequests';
 import { hasErrorCode } from '../../services/api/apiError';
 import { CODE_LENGTH } from '../../services/auth/signInRules';
 import { spacing } from '../../theme';
 import { AppText, Button, InlineError } from '../common';
+import { SignInHeading } from './SignInHeading';
+import { ResendButton } from './ResendButton';
+import { CodeField } from './CodeField';
 
 /** After these refusals no input can succeed until a new code is sent. */
 const SPENT_CODE_ERROR_CODES = ['code_expired', 'too_many_attempts', 'sign_in_locked'];
@@ -36,8 +34,6 @@ export function CodeStep({ sentCode, resending, onChangeEmail, onSignedIn }: Cod
   const { t } = useTranslation(['library', 'common']);
   const isOnline = useIsOnline();
   const verification = useVerifyCode(sentCode.email);
-  const inputRef = useRef<TextInput>(null);
-  useFocusAfterTransition(inputRef);
   useAndroidBack(true, onChangeEmail);
   useAnnouncement(resending.isSuccess ? t('signIn.codeResent') : t('signIn.codeTitle'));
 
@@ -84,7 +80,6 @@ export function CodeStep({ sentCode, resending, onChangeEmail, onSignedIn }: Cod
         </View>
       </SignInHeading>
       <CodeField
-        ref={inputRef}
         code={field.value}
         hint={resending.isSuccess ? t('signIn.codeResent') : t('signIn.codeHint')}
         error={fieldState.error?.message ?? verification.errorMessage}

@@ -3,13 +3,13 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
-import { SignInHeading } from './SignInHeading';
 import { useFocusAfterTransition } from '../../hooks/useFocusAfterTransition';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSendCode, type SentCode } from '../../hooks/useSignInRequests';
 import { isValidEmail, normalizeEmail } from '../../services/auth/signInRules';
 import type { SignInReason } from '../../stores/signInPromptStore';
 import { AppText, Button, TextField } from '../common';
+import { SignInHeading } from './SignInHeading';
 
 interface EmailStepProps {
   reason: SignInReason;

@@ -1,12 +1,14 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ExampleRoute } from '../../hooks/useExamples';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { AppText, Chip, PressableScale } from '../common';
+import { NorthNeedle } from '../map/NorthNeedle';
 import { RouteDrawing } from '../route/RouteDrawing';
+import { DotGrid } from '../shape/DotGrid';
 
 const DRAWING_ASPECT_RATIO = 16 / 10;
 
@@ -33,6 +35,9 @@ export const ExampleCard = memo(function ExampleCard({ example, width, onOpen }:
       style={[styles.card, { width }]}
     >
       <View style={styles.drawing}>
+        <View style={StyleSheet.absoluteFill} aria-hidden>
+          <DotGrid size={drawingWidth} />
+        </View>
         <RouteDrawing
           coordinates={example.coordinates}
           bearing={example.uprightBearing}
@@ -42,6 +47,9 @@ export const ExampleCard = memo(function ExampleCard({ example, width, onOpen }:
           strokeWidth={4}
           hasCasing
         />
+        <View style={styles.needle}>
+          <NorthNeedle bearing={example.uprightBearing} />
+        </View>
       </View>
       <View style={styles.texts}>
         <AppText variant="headline" numberOfLines={2}>
@@ -66,10 +74,12 @@ const useStyles = createThemedStyles((colors) => ({
     borderCurve: 'continuous',
   },
   drawing: {
+    overflow: 'hidden',
     backgroundColor: colors.landFill,
     borderRadius: radii.field,
     borderCurve: 'continuous',
   },
+  needle: { position: 'absolute', top: spacing.md, right: spacing.md },
   texts: { gap: spacing.xs, padding: spacing.md },
   facts: {
     flexDirection: 'row',

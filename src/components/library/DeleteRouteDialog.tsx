@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { SavedRouteSummary } from './SavedRouteSummary';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useDeleteRoute } from '../../hooks/useRouteMutations';
 import type { SavedRoute } from '../../services/savedRoutes/savedRoute';
 import { AppText, ConfirmDialog, showToast } from '../common';
+import { SavedRouteSummary } from './SavedRouteSummary';
 
 interface DeleteRouteDialogProps {
   savedRoute: SavedRoute;

@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RouteNameFields } from './RouteNameFields';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRenameRoute } from '../../hooks/useRouteMutations';
 import { useRouteNameForm } from '../../hooks/useRouteNameForm';
 import { hasErrorCode } from '../../services/api/apiError';
+import { normalizeRouteName } from '../../services/savedRoutes/routeName';
 import type { SavedRoute } from '../../services/savedRoutes/savedRoute';
 import { Dialog, IconButton, showToast } from '../common';
+import { RouteNameFields } from './RouteNameFields';
 
 export function RenameRouteButton({ savedRoute }: { savedRoute: SavedRoute }) {
   const { t } = useTranslation('library');
@@ -20,8 +21,8 @@ export function RenameRouteButton({ savedRoute }: { savedRoute: SavedRoute }) {
   const renaming = useRenameRoute(savedRoute.id, {
     onSuccess: () => {
       setIsDialogVisible(false);
-      form.reset({ name: form.getValues('name').trim() }, { keepDirtyValues: false });
-      showToast(t('rename.success'), 'checkmark-circle');
+      form.reset({ name: normalizeRouteName(form.getValues('name')) }, { keepDirtyValues: false });
+      showToast(t('rename.success'));
     },
     onFailure: (error) => {
       // The refreshed list no longer holds the route, which removes this dialog.
@@ -43,7 +44,7 @@ export function RenameRouteButton({ savedRoute }: { savedRoute: SavedRoute }) {
   return (
     <>
       <IconButton
-        icon="pencil-outline"
+        icon="create-outline"
         label={t('rename.action')}
         disabled={!isOnline}
         onPress={openDialog}

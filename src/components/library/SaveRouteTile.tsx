@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { RouteNameFields } from './RouteNameFields';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRouteNameForm } from '../../hooks/useRouteNameForm';
@@ -10,6 +9,7 @@ import type { RouteView } from '../../services/routes/routeView';
 import { MAX_ROUTE_COUNT } from '../../services/savedRoutes/savedRoute';
 import { Button, Dialog, showToast } from '../common';
 import { ActionTile } from '../route/ActionTile';
+import { RouteNameFields } from './RouteNameFields';
 
 interface SaveRouteTileProps {
   route: RouteView;
@@ -23,7 +23,7 @@ export function SaveRouteTile({ route, name }: SaveRouteTileProps) {
   const isOnline = useIsOnline();
   const isSaved = useSavedRoute(route) !== undefined;
   const form = useRouteNameForm(name);
-  const flow = useSaveFlow(route, () => showToast(t('save.success'), 'checkmark-circle'));
+  const flow = useSaveFlow(route, () => showToast(t('save.success')));
   const isAtLimit = flow.step === 'limit';
 
   // Both steps share one dialog, because iOS cannot present one while another is closing.
@@ -34,7 +34,7 @@ export function SaveRouteTile({ route, name }: SaveRouteTileProps) {
         label={isSaved ? t('save.saved') : t('common:actions.save')}
         isBusy={flow.isSaving && flow.step === 'idle'}
         disabled={isSaved || !isOnline}
-        onPress={flow.start}
+        onPress={() => void flow.start()}
       />
       <Dialog
         isVisible={flow.step === 'name' || isAtLimit}
@@ -52,7 +52,7 @@ export function SaveRouteTile({ route, name }: SaveRouteTileProps) {
             form={form}
             isBusy={flow.isSaving}
             error={flow.error && getErrorMessage(flow.error, t('save.failed'))}
-            onSubmit={flow.submit}
+            onSubmit={(typedName) => void flow.submit(typedName)}
             onCancel={flow.dismiss}
           />
         )}

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DeleteRouteDialog } from './DeleteRouteDialog';
-import { RenameRouteButton } from './RenameRouteButton';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSavedRoute } from '../../hooks/useSavedRoute';
 import type { RouteView } from '../../services/routes/routeView';
 import { IconButton } from '../common';
+import { RenameRouteButton } from './RenameRouteButton';
+import { DeleteRouteDialog } from './DeleteRouteDialog';
 
 /** Rename and delete, for Route detail. Renders nothing until `route` is saved. */
 export function SavedRouteButtons({ route }: { route: RouteView }) {

@@ -5,11 +5,11 @@ import {
   type InternalAxiosRequestConfig,
 } from 'axios';
 
-import { formatBearer } from './authApi';
-import { renewSession } from './sessionRenewal';
 import { getSession, type Session } from '../../stores/sessionStore';
 import { ApiError, hasErrorCode } from '../api/apiError';
 import { apiClient } from '../api/client';
+import { renewSession } from './sessionRenewal';
+import { formatBearer } from './authApi';
 
 declare module 'axios' {
   interface AxiosRequestConfig {

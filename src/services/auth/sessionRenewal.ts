@@ -1,7 +1,7 @@
-import { fetchRefreshedSession } from './authApi';
 import { getSession, setSession, type Session } from '../../stores/sessionStore';
 import { requestSignIn } from '../../stores/signInPromptStore';
 import { hasErrorCode } from '../api/apiError';
+import { fetchRefreshedSession } from './authApi';
 
 /** One renewal for each session, shared by all requests that its access token failed. */
 const pendingRenewals = new WeakMap<Session, Promise<void>>();

@@ -1,9 +1,9 @@
-import { installAuthInterceptors } from './authInterceptors';
-import { readSession, writeSession } from './sessionStorage';
 import type { Adapters, FileSharingAdapter } from '../../platform/adapters';
 import { setSession, useSessionStore } from '../../stores/sessionStore';
 import { queryClient } from '../api/queryClient';
 import { removeCachedRoutes } from '../savedRoutes/savedRoutesCache';
+import { readSession, writeSession } from './sessionStorage';
+import { installAuthInterceptors } from './authInterceptors';
 
 function clearUserData(fileSharing: FileSharingAdapter): void {
   removeCachedRoutes();

@@ -1,3 +1,8 @@
+import { ApiError, hasErrorCode } from '../api/apiError';
+import { requestApi } from '../api/client';
+import { requireSession } from '../auth/authInterceptors';
+import type { RouteView } from '../routes/routeView';
+import { getCachedRoutes, reloadCachedRoutes, updateCachedRoutes } from './savedRoutesCache';
 import {
   deriveSavedRouteId,
   isAtRouteLimit,
@@ -5,11 +10,6 @@ import {
   ROUTE_LIMIT_CODE,
   type SavedRoute,
 } from './savedRoute';
-import { getCachedRoutes, reloadCachedRoutes, updateCachedRoutes } from './savedRoutesCache';
-import { ApiError, hasErrorCode } from '../api/apiError';
-import { requestApi } from '../api/client';
-import { requireSession } from '../auth/authInterceptors';
-import type { RouteView } from '../routes/routeView';
 
 /** A route that is stored already, by a save whose reply was lost, needs no further slot. */
 function hasSlotForRoute(userId: string, routeId: string): boolean {

@@ -1,9 +1,9 @@
 import { queryOptions, skipToken } from '@tanstack/react-query';
 import { HttpStatusCode } from 'axios';
 
-import type { SavedRoute } from './savedRoute';
 import { queryClient } from '../api/queryClient';
 import { sendRawRequest } from '../api/rawRequest';
+import type { SavedRoute } from './savedRoute';
 
 const QUERY_KEY_ROOT = 'savedRoutes';
 
