@@ -1,6 +1,6 @@
 """Collects the districts, parks and streets of a region while its paths are imported."""
 
-from collections.abc import Iterator
+from collections import defaultdict
 from typing import Protocol
 
 from sqlalchemy import delete
@@ -20,6 +20,9 @@ PARK_VALUES = frozenset({"park", "garden", "nature_reserve"})
 # Ways of one name count as one place within a cell of this grid, about 4 km wide.
 MERGE_CELLS_PER_DEGREE = 25
 MAX_NAME_LENGTH = 100
+# A word that ends this share of a region's names, such as "Street", singles out none of them.
+GENERIC_WORD_SHARE = 0.002
+MIN_GENERIC_WORD_COUNT = 50
 
 
 class Tags(Protocol):
@@ -56,11 +59,18 @@ class LocalPlaceCollector:
         column_names = "key, kind, name, size, lat, lon, cell, region_id"
         copy_lines(LocalName.__tablename__, column_names, self.format_lines(region_id))
 
-    def format_lines(self, region_id: int) -> Iterator[str]:
+    def format_lines(self, region_id: int) -> list[str]:
+        lines = []
+        lines_by_inner_key = defaultdict(list)
         for (name, _, _), (size, lat, lon) in self.places.items():
             cell = compute_cell(lat, lon)
             fields = f"{escape_copy_text(name)}\t{size}\t{lat:.6f}\t{lon:.6f}\t{cell}\t{region_id}"
             for key in filter(None, map(build_key, list_spellings(name))):
-                yield f"{key}\t{NameKind.PRIMARY}\t{fields}\n"
+                lines.append(f"{key}\t{NameKind.PRIMARY}\t{fields}\n")
             for key in build_inner_keys(name):
-                yield f"{key}\t{NameKind.INNER_WORD}\t{fields}\n"
+                lines_by_inner_key[key].append(f"{key}\t{NameKind.INNER_WORD}\t{fields}\n")
+        max_line_count = max(MIN_GENERIC_WORD_COUNT, GENERIC_WORD_SHARE * len(self.places))
+        for inner_lines in lines_by_inner_key.values():
+            if len(inner_lines) <= max_line_count:
+                lines += inner_lines
+        return lines

@@ -69,8 +69,6 @@ def replace_towns(towns: Iterable[Town], admin1_names: Mapping[str, str]) -> int
         town_count += 1
     if not lines:
         raise GeoNamesError("the dump holds no populated place (feature class P)")
-    # Rows in key order keep the matches of a prefix on few pages.
-    lines.sort()
 
     # The lock excludes a second import, and lets searches read.
     db.session.execute(text(f"LOCK TABLE {TownName.__tablename__} IN EXCLUSIVE MODE"))

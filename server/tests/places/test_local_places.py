@@ -86,6 +86,16 @@ def test_lists_a_street_of_two_overlapping_regions_once(app_context, client):
     assert search_names(client, "herrengasse") == ["Herrengasse"]
 
 
+def test_finds_a_street_by_a_later_word(app_context, client):
+    store_local_places([(build_street("Rue de Rivoli"), GRAZ)])
+    assert search_names(client, "rivoli") == ["Rue de Rivoli"]
+
+
+def test_finds_no_street_by_a_word_that_ends_most_names(app_context, client):
+    store_local_places([(build_street(f"{number}th Avenue"), GRAZ) for number in range(60)])
+    assert search_places(client, "avenue") == []
+
+
 def test_keeps_a_name_with_control_characters_on_one_line(app_context, client):
     store_local_places([(build_street("Tab\tund\nZeile\\.\0"), GRAZ)])
     assert search_names(client, "tab und") == ["Tab und Zeile\\."]
