@@ -8,6 +8,7 @@ from sqlalchemy import (
     ARRAY,
     ColumnElement,
     Float,
+    FromClause,
     Integer,
     Select,
     Text,
@@ -37,6 +38,8 @@ ROW_COUNT_PER_TYPO = 4
 TOWN_RADIUS_EXPONENT = 0.4
 MAX_TOWN_RADIUS_DEG = 0.2
 NEAR_RADIUS_DEG = 0.5
+MIN_DISTANCE_DEG = 0.01
+EXACT_MATCH_SCORE = 3.0
 
 
 class Candidate(NamedTuple):
@@ -74,14 +77,14 @@ def select_by_prefix(table: NameTable, prefix: ColumnElement[str]) -> Select[Any
     return select_candidates(table).where(table.key >= prefix, table.key < prefix + LAST_CHARACTER)
 
 
-def get_squared_distance(table: NameTable) -> ColumnElement[float]:
-    """Return the squared distance in degrees to the position of get_position_parameters."""
+def build_squared_distance(table: NameTable) -> ColumnElement[float]:
+    """Return the squared distance in degrees to the position of build_position_parameters."""
     north = table.lat - bindparam("lat", type_=Float)
     east = (table.lon - bindparam("lon", type_=Float)) * bindparam("lon_scale", type_=Float)
     return north * north + east * east
 
 
-def get_position_parameters(position: Position | None, radius_deg: float) -> dict[str, object]:
+def build_position_parameters(position: Position | None, radius_deg: float) -> dict[str, object]:
     lat, lon = position or (0, 0)
     cells = list_cells_around(position, radius_deg) if position else []
     return {"lat": lat, "lon": lon, "lon_scale": math.cos(math.radians(lat)), "cells": cells}
@@ -92,15 +95,23 @@ CELLS = any_(bindparam("cells", type_=ARRAY(Integer)))
 IS_PRIMARY_TOWN_NAME = TownName.kind == int(NameKind.PRIMARY)
 
 
+def estimate_score(rows: FromClause, prefix: ColumnElement[str]) -> ColumnElement[float]:
+    """Approximate ranking.score_match, to choose the rows that are worth scoring."""
+    return rows.c.size - rows.c.kind + case((rows.c.key == prefix, EXACT_MATCH_SCORE), else_=0)
+
+
 def select_best_matches(table: NameTable) -> Select[Any]:
     rows = select_by_prefix(table, PREFIX).order_by(table.key, table.size.desc())
     scanned = rows.limit(MAX_SCANNED_ROW_COUNT).subquery()
-    priority = scanned.c.size - scanned.c.kind + case((scanned.c.key == PREFIX, 3), else_=0)
-    return select(scanned).order_by(priority.desc()).limit(bindparam("row_count"))
+    return (
+        select(scanned)
+        .order_by(estimate_score(scanned, PREFIX).desc())
+        .limit(bindparam("row_count"))
+    )
 
 
 def select_near_matches(table: NameTable) -> Select[Any]:
-    priority = table.size - func.log(get_squared_distance(table) + 1e-4) / 2
+    priority = table.size - func.log(build_squared_distance(table) + MIN_DISTANCE_DEG**2) / 2
     rows = select_by_prefix(table, PREFIX).where(table.cell == CELLS)
     return rows.order_by(priority.desc()).limit(ROW_COUNT)
 
@@ -110,11 +121,8 @@ def select_typo_matches(table: NameTable) -> Select[Any]:
     prefixes = prefixes.render_derived()
     rows = select_by_prefix(table, prefixes.c.prefix).order_by(table.key, table.size.desc())
     matches = rows.limit(ROW_COUNT_PER_TYPO).lateral()
-    priority = (
-        matches.c.size - matches.c.kind + case((matches.c.key == prefixes.c.prefix, 3), else_=0)
-    )
     joined = select(matches).select_from(prefixes).join(matches, true())
-    return joined.order_by(priority.desc()).limit(ROW_COUNT)
+    return joined.order_by(estimate_score(matches, prefixes.c.prefix).desc()).limit(ROW_COUNT)
 
 
 # The statements are built once, because building one takes longer than running it.
@@ -133,7 +141,7 @@ SURROUNDING_TOWN_STATEMENT = (
     select_candidates(TownName)
     .where(TownName.cell == CELLS, IS_PRIMARY_TOWN_NAME, ~TownName.is_district)
     .order_by(
-        get_squared_distance(TownName) / func.power(10, 2 * TOWN_RADIUS_EXPONENT * TownName.size)
+        build_squared_distance(TownName) / func.power(10, 2 * TOWN_RADIUS_EXPONENT * TownName.size)
     )
     .limit(1)
 )
@@ -141,9 +149,8 @@ SURROUNDING_TOWN_STATEMENT = (
 
 def find_by_prefix(prefix: str, position: Position | None, row_count: int) -> list[Candidate]:
     """Return up to row_count of the best matches per table, and the major and the near ones."""
-    parameters = {"prefix": prefix, "row_count": row_count} | get_position_parameters(
-        position, NEAR_RADIUS_DEG
-    )
+    parameters = build_position_parameters(position, NEAR_RADIUS_DEG)
+    parameters |= {"prefix": prefix, "row_count": row_count}
     return list(map(Candidate._make, db.session.connection().execute(PREFIX_STATEMENT, parameters)))
 
 
@@ -155,6 +162,6 @@ def find_by_prefixes(prefixes: Collection[str]) -> list[Candidate]:
 
 def find_surrounding_town(position: Position) -> Candidate | None:
     """Return the town that is nearest in proportion to its radius."""
-    parameters = get_position_parameters(position, MAX_TOWN_RADIUS_DEG)
+    parameters = build_position_parameters(position, MAX_TOWN_RADIUS_DEG)
     row = db.session.connection().execute(SURROUNDING_TOWN_STATEMENT, parameters).first()
     return Candidate._make(row) if row else None

@@ -3,12 +3,11 @@
 import math
 from itertools import accumulate
 
-from runeline.places.candidates import Candidate
+from runeline.places.candidates import EXACT_MATCH_SCORE, Candidate
 from runeline.places.grid import Position, compute_distance_km
 from runeline.places.models import NameKind
 from runeline.places.normalization import UMLAUT, build_key, build_word_keys
 
-EXACT_MATCH_SCORE = 3.0
 WHOLE_WORD_SHARE = 0.7
 PREFIX_MATCH_SCORE = 1.2
 TYPO_PENALTY = 3.0
