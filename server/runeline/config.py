@@ -63,7 +63,7 @@ class Settings(BaseSettings):
     # The budget of all workers together for one UTC day. Megabytes count as transferred.
     overpass_daily_request_limit: int = Field(5000, ge=0)
     overpass_daily_limit_mb: float = Field(900, ge=0)
-    # The largest reply after decompression. Parsing needs about four times as much memory.
+    # The largest reply after decompression. Parsing needs about three times as much memory.
     overpass_max_reply_mb: float = Field(150, gt=0)
     # The longest time for one reply: queueing, the query's own 90 s and the transfer.
     overpass_timeout_s: float = Field(120, gt=0)

@@ -6,7 +6,9 @@ process of its own, the filter runs in parallel with the parser and returns the 
 location index when it ends.
 """
 
+import os
 import sys
+from tempfile import NamedTemporaryFile
 
 import osmium
 
@@ -18,8 +20,9 @@ def filter_extract(input_format: str, node_keys: list[str], way_keys: list[str])
     way_filter.enable_for(osmium.osm.WAY)
     node_filter = osmium.filter.KeyFilter(*node_keys)
     node_filter.enable_for(osmium.osm.NODE)
-    # An unnamed temporary file with 16 bytes for each node, which the kernel may page out.
-    location_index = osmium.index.create_map("sparse_file_array")
+    # 16 bytes for each node, which the kernel may page out. The file stays open without its name.
+    with NamedTemporaryFile() as index_file:
+        location_index = osmium.index.create_map(f"sparse_file_array,{index_file.name}")
     location_handler = osmium.NodeLocationsForWays(location_index)
     location_handler.ignore_errors()
     entities = osmium.osm.NODE | osmium.osm.WAY
@@ -34,4 +37,6 @@ if __name__ == "__main__":
     try:
         filter_extract(sys.argv[1], sys.argv[2].split(","), sys.argv[3].split(","))
     except (RuntimeError, ValueError, osmium.InvalidLocationError) as error:
-        sys.exit(str(error))
+        # Closing a failed writer raises a second error, and destroying it aborts the process.
+        print(error.__context__ or error, file=sys.stderr, flush=True)
+        os._exit(1)

@@ -51,7 +51,7 @@ def compute_segment_keys(segments: IndexArray) -> KeyArray:
 
 
 def index_joinable_nodes(network: PathNetwork, other: FloatArray) -> tuple[KeyArray, KeyArray]:
-    """Return the position keys and indices of the nodes within the bounds of other.
+    """Return the sorted position keys and indices of the nodes within the bounds of other.
 
     Distinct nodes at one position, such as those of a bridge and the road below it, are left out:
     coordinates cannot tell which of them another source means.
@@ -62,9 +62,12 @@ def index_joinable_nodes(network: PathNetwork, other: FloatArray) -> tuple[KeyAr
         is_candidate &= (values >= other_values.min()) & (values <= other_values.max())
     indices = np.flatnonzero(is_candidate)
     keys = compute_pair_keys(*convert_to_positions(network.coordinates.take(indices, axis=0)).T)
-    distinct = np.unique_all(keys)
-    is_unambiguous = distinct.counts == 1
-    return distinct.values[is_unambiguous], indices[distinct.indices[is_unambiguous]]
+    order = keys.argsort()
+    keys, indices = keys[order], indices[order]
+    is_unambiguous = np.ones(len(keys), np.bool_)
+    repeats = np.flatnonzero(keys[1:] == keys[:-1])
+    is_unambiguous[repeats] = is_unambiguous[repeats + 1] = False
+    return keys[is_unambiguous], indices[is_unambiguous]
 
 
 def merge_networks(preferred: PathNetwork, other: PathNetwork) -> PathNetwork:
@@ -79,8 +82,9 @@ def merge_networks(preferred: PathNetwork, other: PathNetwork) -> PathNetwork:
     replacements[other_indices[other_matches]] = preferred_indices[preferred_matches]
     other_segments = replacements.take(other.segments)
 
-    preferred_segment_keys = np.sort(compute_segment_keys(preferred.segments))
-    is_new = ~find_members(compute_segment_keys(other_segments), preferred_segment_keys)
+    is_new = np.maximum(*other_segments.T) >= preferred_count
+    joined_keys = compute_segment_keys(other_segments.compress(~is_new, axis=0))
+    is_new[~is_new] = ~find_members(joined_keys, np.sort(compute_segment_keys(preferred.segments)))
     return PathNetwork(
         coordinates=np.concatenate([preferred.coordinates, other.coordinates]),
         segments=np.concatenate([preferred.segments, other_segments.compress(is_new, axis=0)]),

@@ -94,6 +94,13 @@ def test_file_of_another_kind_is_refused(run_regions, tmp_path, suffix, content)
     assert_one_line_error(run_regions("import", path), "is corrupt or truncated")
 
 
+def test_latitude_beyond_90_is_refused(run_regions, tmp_path):
+    path = Extract().add_way(A, B).write(tmp_path / "graz.osm")
+    path.write_text(path.read_text().replace(f'lat="{LAT}"', 'lat="100"'))
+
+    assert_one_line_error(run_regions("import", path), "invalid location")
+
+
 def test_corrupt_extract_keeps_the_stored_region(run_regions, app_context, extract_path):
     run_regions("import", extract_path)
     content = Extract().add_way(B, C).write(extract_path).read_bytes()
