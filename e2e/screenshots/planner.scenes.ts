@@ -11,6 +11,7 @@ import {
 } from '../support/planner';
 import { expect, scene } from './scene';
 
+const TABLET_SIZE = { width: 820, height: 1080 };
 const LETTER_M = [
   [0.2, 0.8],
   [0.24, 0.22],
@@ -71,6 +72,16 @@ scene('shape picker and Draw', async ({ page, context, t, capture }) => {
   await capture('picker-offline');
 });
 
+scene('shape picker and Draw on a tablet', async ({ page, t, capture }) => {
+  await page.setViewportSize(TABLET_SIZE);
+  await openShapePicker(page, t);
+  await capture('picker-wide');
+
+  await pressButton(page, t('planner:picker.drawYourOwn'));
+  await drawStroke(page, t, HOUSE);
+  await capture('draw-wide');
+});
+
 scene('results on real streets', async ({ page, t, capture }) => {
   await openShapePicker(page, t);
   await pressButton(page, t('planner:picker.findRoutes'));
@@ -81,7 +92,7 @@ scene('results on real streets', async ({ page, t, capture }) => {
   await getSuggestionCards(page).last().scrollIntoViewIfNeeded();
   await capture('results-end');
 
-  await page.setViewportSize({ width: 820, height: 1080 });
+  await page.setViewportSize(TABLET_SIZE);
   await waitForMiniMaps(page);
   await capture('results-wide');
 });

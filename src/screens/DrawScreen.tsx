@@ -20,16 +20,18 @@ const MIN_CANVAS_SIZE = 240;
 
 /** The canvas fills the width, unless the buttons would then be out of view. */
 function useCanvasSize(): number {
-  const { width, height } = useLayout();
+  const { width, height, fontScale } = useLayout();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const maxWidth = Math.min(width - left - right, sizes.contentMaxWidth) - 2 * spacing.lg;
-  return Math.min(maxWidth, Math.max(MIN_CANVAS_SIZE, height - top - bottom - CONTROLS_HEIGHT));
+  const maxHeight = height - top - bottom - CONTROLS_HEIGHT * fontScale;
+  return Math.min(maxWidth, Math.max(MIN_CANVAS_SIZE, maxHeight));
 }
 
 export function DrawScreen({ navigation }: RootStackScreenProps<'Draw'>) {
   const { t } = useTranslation('planner');
   const storedStrokes = useSearchDraftStore((state) => state.customStrokes);
   const setCustomShape = useSearchDraftStore((state) => state.setCustomShape);
+  const { isLargeText } = useLayout();
   const canvasSize = useCanvasSize();
   const drawing = useDrawing(storedStrokes, canvasSize);
   const { strokes, outline, status } = drawing;
@@ -58,14 +60,14 @@ export function DrawScreen({ navigation }: RootStackScreenProps<'Draw'>) {
           <ButtonRow>
             <Button
               variant="secondary"
-              icon="arrow-undo-outline"
+              icon={isLargeText ? undefined : 'arrow-undo-outline'}
               label={t('draw.undo')}
               disabled={!drawing.canUndo}
               onPress={drawing.undoChange}
             />
             <Button
               variant="secondary"
-              icon="trash-outline"
+              icon={isLargeText ? undefined : 'trash-outline'}
               label={t('draw.clear')}
               disabled={status === 'empty'}
               onPress={drawing.clearStrokes}

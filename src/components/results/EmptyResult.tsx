@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { UnitPoint } from '../../geometry/motifs';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useLayout } from '../../hooks/useLayout';
 import type { Alternative } from '../../services/search/searchJob';
 import { Button, MessageView } from '../common';
 import { AlternativeList } from './AlternativeList';
@@ -28,14 +29,21 @@ export function EmptyResult({
 }: EmptyResultProps) {
   const { t } = useTranslation('planner');
   const { formatKm } = useFormatters();
+  const { isShort } = useLayout();
+  const hasAlternatives = alternatives.length > 0;
   const isTooLong = maxDistanceKm !== null;
   const body = isTooLong
     ? t('empty.tooLong', { distance: formatKm(Math.floor(maxDistanceKm)) })
     : t('empty.noMatch');
 
   return (
-    <MessageView title={t('empty.title')} body={body} points={points}>
-      {alternatives.length > 0 && (
+    <MessageView
+      title={t('empty.title')}
+      body={body}
+      points={points}
+      hasMotif={!(isShort && hasAlternatives)}
+    >
+      {hasAlternatives && (
         <AlternativeList alternatives={alternatives} onOpen={onOpenAlternative} />
       )}
       <Button

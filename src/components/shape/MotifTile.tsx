@@ -1,10 +1,13 @@
 import { View } from 'react-native';
 
 import type { UnitPoint } from '../../geometry/motifs';
+import { useLayout } from '../../hooks/useLayout';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { AppText, Icon, MotifDrawing, PressableScale } from '../common';
 
 const DRAWING_SIZE = 56;
+/** Keeps the distance slider in view on a short screen. */
+const SHORT_DRAWING_SIZE = 40;
 const BRUSH_SIZE = 28;
 const BORDER_WIDTH = 2;
 const BADGE_SIZE = 20;
@@ -21,6 +24,7 @@ interface MotifTileProps {
 
 export function MotifTile({ label, points, isSelected, editHint, onPress }: MotifTileProps) {
   const styles = useStyles();
+  const drawingSize = useLayout().isShort ? SHORT_DRAWING_SIZE : DRAWING_SIZE;
   const labelColor = isSelected ? 'primaryText' : 'secondaryText';
 
   return (
@@ -35,11 +39,11 @@ export function MotifTile({ label, points, isSelected, editHint, onPress }: Moti
       {points ? (
         <MotifDrawing
           points={points}
-          size={DRAWING_SIZE}
+          size={drawingSize}
           color={isSelected ? 'routeStroke' : 'inputBorder'}
         />
       ) : (
-        <View style={styles.brush}>
+        <View style={[styles.brush, { height: drawingSize }]}>
           <Icon name="brush-outline" color="accentColor" size={BRUSH_SIZE} />
         </View>
       )}
@@ -87,7 +91,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.inputBorder,
     backgroundColor: colors.screenFill,
   },
-  brush: { height: DRAWING_SIZE, justifyContent: 'center' },
+  brush: { justifyContent: 'center' },
   checkmark: {
     position: 'absolute',
     top: spacing.xs,
