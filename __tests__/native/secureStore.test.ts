@@ -2,6 +2,7 @@ import * as SecureStore from 'expo-secure-store';
 
 import { nativeSecureStore } from '../../src/platform/native/secureStore';
 
+jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('expo-secure-store', () => ({
   WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'device-only',
   getItemAsync: jest.fn().mockResolvedValue('stored'),
@@ -16,8 +17,14 @@ test('writes items that never leave the device', async () => {
   });
 });
 
-test('reads an item', async () => {
+test('reads an item that this installation wrote', async () => {
+  await nativeSecureStore.setItem('session', 'stored');
   expect(await nativeSecureStore.getItem('session')).toBe('stored');
+});
+
+test('discards an item that an earlier installation left in the keychain', async () => {
+  expect(await nativeSecureStore.getItem('leftover')).toBeNull();
+  expect(SecureStore.deleteItemAsync).toHaveBeenCalledWith('leftover', expect.anything());
 });
 
 test('removes an item', async () => {
