@@ -5,7 +5,7 @@ import { apiClient } from './services/api/client';
 import { startConnectionMonitor } from './services/api/connectionMonitor';
 import { isAppActive, subscribeToAppActivity } from './services/appActivity';
 import { startAuth } from './services/auth/startAuth';
-import { restoreSettings } from './stores/settingsStore';
+import { refreshLanguage, restoreSettings } from './stores/settingsStore';
 
 export interface AppLifecycle {
   /** Resolves when the stored state has been read and the first screen can render. */
@@ -20,7 +20,11 @@ export function initializeApp({ adapters, config }: PlatformServices): AppLifecy
     subscribeToAppActivity(() => setFocused(isAppActive())),
   );
   const auth = startAuth(adapters);
-  const stopCallbacks = [startConnectionMonitor(adapters.connectivity), auth.stop];
+  const stopCallbacks = [
+    startConnectionMonitor(adapters.connectivity),
+    subscribeToAppActivity(refreshLanguage),
+    auth.stop,
+  ];
 
   return {
     ready: Promise.allSettled([restoreSettings(adapters.settingsStorage), auth.ready]),

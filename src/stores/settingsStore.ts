@@ -49,12 +49,16 @@ useSettingsStore.subscribe(({ language }) => {
   if (language !== i18n.language) void i18n.changeLanguage(language);
 });
 
+/** Applies the chosen language, or else the device's, which Android can change while the app runs. */
+export function refreshLanguage(): void {
+  useSettingsStore.setState(({ chosenLanguage }) => ({
+    language: isLanguage(chosenLanguage) ? chosenLanguage : getDeviceLanguage(),
+  }));
+}
+
 /** Reads the stored settings, and writes each later change to `storage`. */
 export async function restoreSettings(storage: SettingsStorageAdapter): Promise<void> {
   useSettingsStore.persist.setOptions({ storage: createJSONStorage(() => storage) });
   await useSettingsStore.persist.rehydrate();
-  const { chosenLanguage } = useSettingsStore.getState();
-  useSettingsStore.setState({
-    language: isLanguage(chosenLanguage) ? chosenLanguage : getDeviceLanguage(),
-  });
+  refreshLanguage();
 }

@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, Dimensions, Modal, ScrollView } from 'react-native';
 
@@ -14,6 +15,7 @@ import {
 import { AppErrorBoundary } from '../../../src/components/common/AppErrorBoundary';
 import { OfflineBannerLayout } from '../../../src/components/common/OfflineBannerLayout';
 import { useErrorMessage } from '../../../src/hooks/useErrorMessage';
+import { navigationRef } from '../../../src/navigation/navigationRef';
 import { ApiError } from '../../../src/services/api/apiError';
 import { renderHookWithProviders, renderWithProviders } from '../../support/renderWithProviders';
 import { createTestConnectivity } from '../../support/testAdapters';
@@ -65,6 +67,13 @@ test("Android's back button dismisses a dialog", async () => {
   await renderWithProviders(<Dialog isVisible title="Name this route" onDismiss={onDismiss} />);
   fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
   expect(onDismiss).toHaveBeenCalledTimes(1);
+});
+
+test('a dialog is hidden while another screen covers its own', async () => {
+  await renderWithProviders(<Dialog isVisible title="Name this route" onDismiss={jest.fn()} />);
+  await act(async () => navigationRef.dispatch(StackActions.push('Test')));
+  const visibilities = screen.UNSAFE_getAllByType(Modal).map((modal) => modal.props.visible);
+  expect(visibilities).toEqual([false, true]);
 });
 
 test('a toast is shown and announced', async () => {
