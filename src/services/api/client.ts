@@ -1,4 +1,4 @@
-import { create, type AxiosRequestConfig } from 'axios';
+import { create, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
 import { normalizeError } from './apiError';
 import type { ApiMethod, ApiPath, OperationInput, OperationOutput } from './types';
@@ -7,6 +7,21 @@ const REQUEST_TIMEOUT_MS = 20_000;
 
 /** `initializeApp` sets the base URL. Interceptors see axios errors, not `ApiError`. */
 export const apiClient = create({ timeout: REQUEST_TIMEOUT_MS });
+
+/**
+ * Sends an untyped request, for a caller that needs the response's status or headers.
+ *
+ * @throws ApiError if the request fails.
+ */
+export async function sendRawRequest<Body>(
+  config: AxiosRequestConfig,
+): Promise<AxiosResponse<Body>> {
+  try {
+    return await apiClient.request<Body>(config);
+  } catch (error) {
+    throw normalizeError(error);
+  }
+}
 
 type TransportOptions = Pick<AxiosRequestConfig, 'headers' | 'signal' | 'responseType' | 'timeout'>;
 
@@ -36,16 +51,12 @@ export async function requestApi<Method extends ApiMethod, Path extends ApiPath<
   const url = pathTemplate.replace(/\{(\w+)\}/g, (_placeholder, name: string) =>
     encodeURIComponent(String(path[name])),
   );
-  try {
-    const response = await apiClient.request<OperationOutput<Method, Path>>({
-      ...transportOptions,
-      method,
-      url,
-      params: query,
-      data: body,
-    });
-    return response.data;
-  } catch (error) {
-    throw normalizeError(error);
-  }
+  const response = await sendRawRequest<OperationOutput<Method, Path>>({
+    ...transportOptions,
+    method,
+    url,
+    params: query,
+    data: body,
+  });
+  return response.data;
 }
