@@ -60,6 +60,9 @@ class LiveUpdates:
             # No cookie authorises a socket, so an origin check would protect nothing.
             cors_allowed_origins=[],
             max_http_buffer_size=MAX_CLIENT_MESSAGE_BYTES,
+            # Left alone, the libraries add handlers of their own, without the redacting formatter.
+            logger=logging.getLogger("socketio"),
+            engineio_logger=logging.getLogger("engineio"),
         )
         self.socketio.on_event("connect", self.add_socket)
         self.socketio.on_event("disconnect", self.remove_socket)
