@@ -22,7 +22,7 @@ EXTRACT_SUFFIXES = (".osm.pbf", ".pbf", ".osm", ".osm.gz", ".osm.bz2")
 # The keys place and leisure are for the place index.
 NODE_KEYS = (*NODE_ACCESS_KEYS, "place")
 WAY_KEYS = ("highway", "leisure")
-BLOCK_SIZE_BYTES = 4 * 1024 * 1024
+BLOCK_SIZE_BYTES = 1024 * 1024
 PROGRESS_INTERVAL_S = 0.2
 
 

@@ -35,7 +35,9 @@ def validate_region_name(name: str) -> None:
 
 
 def store_tiles(region: Region, spool: SegmentSpool) -> None:
-    with tqdm(desc="Storing", total=spool.segment_count, unit_scale=True, disable=None) as progress:
+    with tqdm(
+        desc="Storing", total=spool.segment_count, unit=" segments", unit_scale=True, disable=None
+    ) as progress:
         for segments_by_cell in spool.read_partitions():
             rows = []
             for cell, segments in segments_by_cell.items():

@@ -1,5 +1,7 @@
 """What an imported extract turns into."""
 
+import sys
+
 import pytest
 from sqlalchemy import select
 
@@ -23,6 +25,16 @@ def test_each_format_gives_the_segments_of_its_ways(app_context, tmp_path, suffi
     import_region(Extract().add_way(A, B, C).write(tmp_path / f"town{suffix}"))
 
     assert list_segments(load_prepared_network()) == [(A, B), (B, C)]
+
+
+def test_progress_reaches_100_percent_on_a_terminal(import_extract, capsys, monkeypatch):
+    monkeypatch.setattr(sys.stderr, "isatty", lambda: True)
+
+    import_extract(Extract().add_way(A, B))
+
+    output = capsys.readouterr().err
+    assert "Reading: 100%" in output
+    assert "Storing: 100%" in output
 
 
 def test_refused_way_is_left_out(import_extract):
