@@ -30,7 +30,9 @@ def build_cost_field(graph: Graph, radius_m: float, cell_m: float, size_m: float
 
     directions = np.arange(DIRECTION_COUNT)
     gaps = np.abs(directions[:, None] - directions)
-    angle_costs = np.minimum(gaps, DIRECTION_COUNT - gaps) * 2 * PERPENDICULAR_COST / DIRECTION_COUNT
+    angle_costs = (
+        np.minimum(gaps, DIRECTION_COUNT - gaps) * 2 * PERPENDICULAR_COST / DIRECTION_COUNT
+    )
     has_direction = (np.arange(1 << DIRECTION_COUNT)[:, None] >> directions) & 1 == 1
     costs_by_mask = np.where(has_direction, angle_costs[:, None], MAX_COST).min(axis=2)
     costs = costs_by_mask.astype(np.uint8).take(street_directions, axis=1)

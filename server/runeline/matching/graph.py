@@ -20,6 +20,13 @@ class Graph(NamedTuple):
     flags: ByteArray
 
 
+class Walk(NamedTuple):
+    """edges[k] leads to nodes[k], so edges[0] is not a step. A closed walk ends where it began."""
+
+    nodes: IndexArray
+    edges: IndexArray
+
+
 def build_graph(network: PathNetwork, lat: float, lon: float, radius_m: float) -> Graph:
     """Return the network within radius_m of (lat, lon), without dead ends, with its node ids."""
     points = project_coordinates(network.coordinates, lat, lon)
@@ -32,7 +39,9 @@ def build_graph(network: PathNetwork, lat: float, lon: float, radius_m: float) -
     sources = np.concatenate([first_nodes[is_usable], second_nodes[is_two_way]])
     targets = np.concatenate([second_nodes[is_usable], first_nodes[is_two_way]])
     flags = np.concatenate([network.flags[is_usable], network.flags[is_two_way]])
-    return assemble_graph(points, sources, targets, np.abs(points[targets] - points[sources]), flags)
+    return assemble_graph(
+        points, sources, targets, np.abs(points[targets] - points[sources]), flags
+    )
 
 
 def assemble_graph(

@@ -16,12 +16,14 @@ from runeline.matching.template import Template
 
 CostSums = NDArray[np.uint16]
 
-ROTATION_STEP_DEGREES = 4
+ROTATION_STEP_DEGREES = 5
 SIZE_RATIOS = (0.94, 1.0, 1.06)
 CELLS_PER_SIZE = 48
-MAX_CENTRE_RADIUS_CELLS = 110
+MAX_CENTRE_RADIUS_CELLS = 96
+VECTOR_LENGTH = 64
 # 255 samples of the highest cost still fit the 16-bit sums.
 MAX_SAMPLE_COUNT = 72
+MAX_MEAN_COST = 130
 MAX_PLACEMENT_COUNT = 20_000
 
 
@@ -49,12 +51,12 @@ def rank_placements(
     reach_m = np.abs(points).max() * size_m * max(SIZE_RATIOS)
     centre_radius_m = MAX_START_DISTANCE_M + reach_m
     cell_m = max(size_m / CELLS_PER_SIZE, centre_radius_m / MAX_CENTRE_RADIUS_CELLS)
-    field = build_cost_field(graph, centre_radius_m + reach_m + 2 * cell_m, cell_m, size_m)
+    radius = math.ceil(2 * centre_radius_m / cell_m / VECTOR_LENGTH - 1e-9) * VECTOR_LENGTH // 2
+    field = build_cost_field(graph, reach_m + (radius + 2) * cell_m, cell_m, size_m)
 
     rotation_count = round(360 / template.symmetry_order / ROTATION_STEP_DEGREES)
     angles = np.arange(rotation_count) * 2 * np.pi / template.symmetry_order / rotation_count
     factors = np.outer(np.exp(1j * angles), np.multiply(SIZE_RATIOS, size_m))
-    radius = int(centre_radius_m / cell_m)
     sums = np.full((rotation_count, 2 * radius + 1, 2 * radius + 1), 0xFFFF, np.uint16)
     size_indices = np.zeros(sums.shape, np.uint8)
     side = field.costs.shape[1]
@@ -66,7 +68,7 @@ def rank_placements(
         check_cancelled()
         sum_costs(field.costs, sample_cells[index], sums[index], size_indices[index])
 
-    minima = find_local_minima(sums)
+    minima = find_local_minima(sums, MAX_MEAN_COST * len(points))
     minima = minima[np.argsort(sums.ravel()[minima], kind="stable")[:MAX_PLACEMENT_COUNT]]
     rotations, rows, columns = np.unravel_index(minima, sums.shape)
     factors = factors[rotations, size_indices.ravel()[minima]]
@@ -90,51 +92,34 @@ def sum_costs(
     radius = len(best_sums) // 2
     row_buffer = np.empty(len(best_sums), np.uint16)
     for row in range(-radius, radius + 1):
-        half_width = int(math.sqrt(radius * radius - row * row))
-        row_sums = row_buffer[: 2 * half_width + 1]
+        # Whole vectors only: a scalar remainder would take as long as the rest of the row.
+        half_vector_count = math.ceil(math.sqrt(radius * radius - row * row) / (VECTOR_LENGTH // 2))
+        half_width = min(radius, half_vector_count * VECTOR_LENGTH // 2)
+        row_sums = row_buffer[: 2 * half_width]
         best_row_sums = best_sums[row + radius, radius - half_width :]
         row_size_indices = size_indices[row + radius, radius - half_width :]
         for size_index in range(len(sample_cells)):
             row_sums[:] = 0
+            row_offset = row * costs.shape[2] - half_width
             for cell in sample_cells[size_index]:
-                first_cell = np.uint64(cell + row * costs.shape[2] - half_width)
+                sample_costs = flat_costs[cell + row_offset :]
                 for column in range(len(row_sums)):
-                    row_sums[column] += flat_costs[first_cell + np.uint64(column)]
+                    row_sums[column] += sample_costs[column]
             for column in range(len(row_sums)):
                 is_better = row_sums[column] < best_row_sums[column]
                 row_size_indices[column] = size_index if is_better else row_size_indices[column]
                 best_row_sums[column] = min(best_row_sums[column], row_sums[column])
 
 
-@compile_kernel
-def find_local_minima(sums: CostSums) -> IndexArray:
-    """Return the flat indices of the cells that beat their 26 neighbours; ties go to the first."""
-    rotation_count, side, _ = sums.shape
-    flat_sums = sums.ravel()
-    minima = np.empty(len(flat_sums) // 8 + 1, np.int32)
-    count = 0
-    for index in range(side + 1, len(flat_sums) - side - 1):
-        value = flat_sums[index]
-        is_minimum = (
-            (value < flat_sums[index - 1])
-            & (value <= flat_sums[index + 1])
-            & (value < flat_sums[index - side])
-            & (value <= flat_sums[index + side])
-        )
-        if not is_minimum:
-            continue
-        for rotation_step in (0, 1, rotation_count - 1):
-            for row_step in (-1, 0, 1):
-                middle = index + (rotation_step * side + row_step) * side
-                for other in range(middle - 1, middle + 2):
-                    other = other - len(flat_sums) if other >= len(flat_sums) else other
-                    is_minimum &= value + (other < index) <= flat_sums[other]
-            if not is_minimum:
-                break
-        if is_minimum and count < len(minima):
-            minima[count] = index
-            count += 1
-    return minima[:count]
+def find_local_minima(sums: CostSums, max_sum: int) -> NDArray[np.intp]:
+    """Return the flat indices of the cells that no neighbour in rotation or position beats."""
+    lowest = np.minimum(
+        np.minimum(np.roll(sums, 1, axis=0), np.roll(sums, -1, axis=0)), sums
+    ).ravel()
+    for stride in (1, sums.shape[2]):
+        lowest[stride:] = np.minimum(lowest[stride:], lowest[:-stride])
+        lowest[:-stride] = np.minimum(lowest[:-stride], lowest[stride:])
+    return np.flatnonzero((sums.ravel() == lowest) & (lowest < max_sum))
 
 
 @compile_kernel

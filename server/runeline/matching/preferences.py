@@ -1,8 +1,9 @@
-"""What a runner would rather avoid. Whether a way is permitted is decided in path_data."""
+"""What the router prefers. Whether a way is permitted at all is decided in path_data."""
 
 import numpy as np
 
 from runeline.matching.network import SegmentFlag
+from runeline.matching.routing import Weights
 
 # Added distortion, as a fraction, of a route that ran wholly on such ways. A direction error of
 # 10 degrees costs about 0.01, so these decide only between lines that are otherwise about equal.
@@ -18,3 +19,28 @@ FLAG_COSTS = {
 WAY_COSTS = np.array(
     [sum(cost for flag, cost in FLAG_COSTS.items() if flags & flag) for flags in range(256)], float
 )
+
+# The router's weights where routes have about REFERENCE_DISTORTION.
+WEIGHTS = Weights(
+    route_miss=14.0,
+    outline_miss=14.0,
+    sideways=0.03,
+    no_progress=0.04,
+    turn=0.0005,
+    beam=0.02,
+    max_mean_cost=0.2,
+)
+REFERENCE_DISTORTION = 6.0
+
+
+def create_weights(
+    expected_distortion: float, sideways_ratio: float = 1.0, no_progress_ratio: float = 1.0
+) -> Weights:
+    """Return the weights, with a beam and a cost limit that widen where streets are sparse."""
+    cost_ratio = max(0.3, (expected_distortion / REFERENCE_DISTORTION) ** 2)
+    return WEIGHTS._replace(
+        sideways=WEIGHTS.sideways * sideways_ratio,
+        no_progress=WEIGHTS.no_progress * no_progress_ratio,
+        beam=WEIGHTS.beam * cost_ratio,
+        max_mean_cost=WEIGHTS.max_mean_cost * cost_ratio,
+    )

@@ -1,58 +1,58 @@
 """Finds the walk that follows a placed outline best.
 
-A state is an edge together with the guide point that its end is matched to. That index only
-advances, which keeps the order of a self-crossing stroke. States are settled index by index, and
-only the cheapest of each index are extended. Distances are in units of the drawing's longer
-side, and costs in the units of the distortion measure, times length.
+A label is a node together with the guide point that it is matched to. That index only advances,
+which keeps the order of a self-crossing stroke. Labels are extended index by index, and only
+those within a beam of the cheapest. Distances are in units of the drawing's longer side, and
+costs in units of distortion times length.
 """
 
-import heapq
 import math
-from typing import NamedTuple
+from typing import Any, NamedTuple, TypeAlias
 
 import numpy as np
 
-from runeline.arrays import BoolArray, FloatArray, IndexArray
-from runeline.matching.graph import Graph
+from runeline.arrays import BoolArray, FloatArray, IndexArray, PointArray
+from runeline.matching.graph import Graph, Walk
 from runeline.matching.kernels import compile_kernel, compute_dot, square_norm
 from runeline.matching.placement import Placement
-from runeline.matching.template import Guide
+from runeline.matching.template import MAX_SMALL_LOOP_LENGTH, Guide
 
 MAX_DEVIATION = 0.18
-# The most of the outline that one edge may skip, beyond its own length, by cutting a corner.
-MAX_SKIPPED_LENGTH = 0.3
-# Queue keys are index * INDEX_STRIDE + cost, so that one comparison orders by both.
-INDEX_STRIDE = 1024.0
+# Beyond this distance a miss costs its fourth power, which limits the worst deviation.
+SOFT_DEVIATION = 0.1
+# A walk may use up the cost limit of this much outline in advance.
+COST_ALLOWANCE_LENGTH = 0.8
+MAX_LABEL_COUNT = 1 << 16
+
+LINK_FIELDS = ("node", "edge", "index", "parent", "next_of_index", "previous_of_node")
+LABEL_TYPE = np.dtype([("cost", np.float64), *((name, np.int32) for name in LINK_FIELDS)])
+Labels: TypeAlias = "np.ndarray[Any, Any]"
 
 
 class Weights(NamedTuple):
-    route_distance: float = 8.0
-    outline_distance: float = 8.0
-    # Beyond this distance the cost grows with the fourth power, which limits the worst deviation.
-    tolerance: float = 0.07
-    sideways: float = 0.03
-    no_progress: float = 0.04
-    length: float = 0.002
-    turn: float = 0.0004
-    beam_cost: float = 0.02
-    beam_count: int = 24
-    node_based: bool = True
-    skip: float = 0.3
-    # Mean cost for each unit of outline beyond which a walk is hopeless.
-    max_mean_cost: float = 0.15
+    # For the squared distance of the route from the outline, and of the outline from the route.
+    route_miss: float
+    outline_miss: float
+    # For length across the outline's direction, and for length that makes no progress along it.
+    sideways: float
+    no_progress: float
+    # For each right angle.
+    turn: float
+    # How much dearer than the cheapest at its index a label may be.
+    beam: float
+    # The cost for each unit of outline at which the search gives up.
+    max_mean_cost: float
 
 
-class Walk(NamedTuple):
-    """Parallel arrays: edges[k] leads to nodes[k], which is matched to guide point indices[k]."""
+class Workspace(NamedTuple):
+    """Memory that follow_guide reuses. Nothing in it needs resetting between calls."""
 
-    nodes: IndexArray
-    edges: IndexArray
-    indices: IndexArray
+    labels: Labels
+    latest_labels: IndexArray
 
 
-@compile_kernel
-def compute_distance_cost(squared_distance: float, tolerance: float) -> float:
-    return squared_distance * (1 + squared_distance / (tolerance * tolerance))
+def create_workspace(graph: Graph) -> Workspace:
+    return Workspace(np.empty(MAX_LABEL_COUNT, LABEL_TYPE), np.zeros(len(graph.points), np.int32))
 
 
 @compile_kernel
@@ -64,134 +64,196 @@ def follow_guide(
     way_costs: FloatArray,
     start_nodes: IndexArray,
     is_allowed: BoolArray,
-    settled_indices: IndexArray,
+    workspace: Workspace,
 ) -> Walk:
-    """Return the cheapest walk from a start node to the guide's end, or an empty one.
+    """Return the cheapest walk over allowed nodes from a start node to the guide's end.
 
-    way_costs is the cost of a unit length for each combination of segment flags. is_allowed
-    restricts the nodes. settled_indices is scratch space with -1 for each edge, and is restored.
+    The walk is empty if there is none. way_costs is the cost of a unit length for each
+    combination of segment flags.
     """
     points, first_edges, targets, lengths_m, flags = graph
-    guide_points, tangents, point_weights, is_looped, spacing = guide
+    guide_points, tangents, point_weights, is_looped, skip_counts, spacing = guide
+    labels, latest_labels = workspace
     last_index = len(guide_points) - 1
     inverse_factor = 1 / placement.factor
     inverse_size = abs(inverse_factor)
-    tolerance = weights.tolerance
+    miss_weights = point_weights * spacing * weights.outline_miss
+    loop_gap = int(MAX_SMALL_LOOP_LENGTH / spacing)
 
-    capacity = 200 * len(guide_points)
-    reached_index = 0
-    states = Walk(
-        np.empty(capacity, np.int32), np.empty(capacity, np.int32), np.empty(capacity, np.int32)
-    )
-    state_nodes, state_edges, state_indices = states
-    parents = np.empty(capacity, np.int32)
-    # The lowest cost at which each index has been reached or passed.
-    best_costs = (np.arange(len(guide_points)) * spacing + 1.0) * weights.max_mean_cost
-    settled_counts = np.zeros(len(guide_points), np.int32)
+    limits = (np.arange(last_index + 1) * spacing + COST_ALLOWANCE_LENGTH) * weights.max_mean_cost
+    # Each index has a queue of labels, which begins with an empty label in the slot of that index.
+    tails = np.arange(last_index + 1)
+    for index in range(last_index + 1):
+        append_label(labels, tails, index, np.inf, -1, -1, index, -1, -1)
+    count = last_index + 1
+    for node in start_nodes:
+        miss = compute_miss((points[node] - placement.offset) * inverse_factor - guide_points[0])
+        append_label(labels, tails, count, miss * miss_weights[0], node, -1, 0, -1, -1)
+        latest_labels[node] = count
+        count += 1
 
-    queue = [(0.0, 0, 0, 0) for _ in range(0)]
-    for start_node in start_nodes:
-        point = (points[start_node] - placement.offset) * inverse_factor
-        squared_distance = square_norm(point - guide_points[0])
-        if squared_distance < MAX_DEVIATION**2:
-            cost = compute_distance_cost(squared_distance, tolerance) * weights.outline_distance
-            heapq.heappush(queue, (cost * point_weights[0] * spacing, start_node + 0, -1, -1))
-
-    state_count = 0
-    final_state = -1
-    while queue and final_state < 0:
-        key, node, arrival_edge, parent = heapq.heappop(queue)
-        index = int(key / INDEX_STRIDE)
-        cost = key - index * INDEX_STRIDE
-        if cost > best_costs[index] + weights.beam_cost:
-            continue
-        if settled_counts[index] >= weights.beam_count and index < reached_index - 1:
-            continue
-        if state_count == capacity:
-            break
-        slot = node if weights.node_based else arrival_edge
-        if parent >= 0:
-            if settled_indices[slot] == index:
+    for index in range(last_index):
+        slot = index
+        while labels[slot].next_of_index >= 0:
+            slot = labels[slot].next_of_index
+            label = labels[slot]
+            if label.cost > limits[index]:
                 continue
-            settled_indices[slot] = index
-        settled_counts[index] += 1
-        state = state_count
-        state_count += 1
-        state_nodes[state], state_edges[state] = node, arrival_edge
-        state_indices[state], parents[state] = index, parent
-        if index == last_index:
-            final_state = state
-
-        previous_node = state_nodes[parent] if parent >= 0 else node
-        point = (points[node] - placement.offset) * inverse_factor
-        heading = (points[node] - points[previous_node]) * inverse_factor
-        squared_heading = square_norm(heading)
-        point_cost = compute_distance_cost(square_norm(point - guide_points[index]), tolerance)
-        for edge in range(first_edges[node], first_edges[node + 1]):
-            target = targets[edge]
-            if not is_allowed[target] or (target == previous_node and not is_looped[index]):
-                continue
-            end = (points[target] - placement.offset) * inverse_factor
-            vector = end - point
-            squared_chord = square_norm(vector) + 1e-18
-            length = lengths_m[edge] * inverse_size
-            turn_cosine = compute_dot(heading, vector) / math.sqrt(
-                squared_heading * squared_chord + 1e-30
-            )
-            edge_cost = cost + weights.turn * (1 - turn_cosine)
-            edge_cost += length * (weights.length + way_costs[flags[edge]])
-
-            # The edge's end may be matched to each guide point ahead that is locally nearest.
-            farthest_index = min(last_index, index + int((length + weights.skip) / spacing))
-            charged_index = index
-            distance_before = np.inf
-            distance_after = square_norm(end - guide_points[index])
-            for end_index in range(index, farthest_index + 1):
-                squared_distance = distance_after
-                is_last = end_index == last_index
-                distance_after = np.inf if is_last else square_norm(end - guide_points[end_index + 1])
-                is_nearest = distance_before > squared_distance <= distance_after
-                distance_before = squared_distance
-                if not (is_nearest or is_last) or squared_distance > MAX_DEVIATION**2:
+            previous_node = labels[label.parent].node if label.parent >= 0 else label.node
+            point = (points[label.node] - placement.offset) * inverse_factor
+            heading = (points[label.node] - points[previous_node]) * inverse_factor
+            point_miss = compute_miss(point - guide_points[index])
+            for edge in range(first_edges[label.node], first_edges[label.node + 1]):
+                target = targets[edge]
+                if not is_allowed[target] or (target == previous_node and not is_looped[index]):
                     continue
+                end = (points[target] - placement.offset) * inverse_factor
+                length = lengths_m[edge] * inverse_size
+                edge_cost = label.cost + length * way_costs[flags[edge]]
+                edge_cost += weights.turn * measure_turn(heading, end - point)
 
-                while charged_index < end_index:
-                    charged_index += 1
-                    offset = guide_points[charged_index] - point
-                    fraction = min(1.0, max(0.0, compute_dot(offset, vector) / squared_chord))
-                    miss = compute_distance_cost(square_norm(offset - vector * fraction), tolerance)
-                    edge_cost += (
-                        weights.outline_distance * spacing * point_weights[charged_index] * miss
+                # The end is matched to its nearest guide point, and to any across a corner.
+                end_index = find_match(guide_points, end, index, last_index, True)
+                stop_index = min(last_index, end_index + skip_counts[end_index])
+                for match_index in range(index, stop_index + 1):
+                    if match_index > index:
+                        miss = compute_segment_miss(guide_points[match_index], point, end)
+                        edge_cost += miss * miss_weights[match_index]
+                    if match_index < end_index:
+                        continue
+                    gap = end - guide_points[end_index]
+                    along = (end - point) * (tangents[index] + tangents[end_index]).conjugate()
+                    cost = (
+                        edge_cost
+                        + weights.route_miss * length * (point_miss + compute_miss(gap)) / 2
+                        + weights.sideways * abs(along.imag / 2)
+                        + weights.no_progress * (length - along.real / 2)
                     )
-                along = vector * (tangents[index] + tangents[end_index]).conjugate() * 0.5
-                end_point_cost = compute_distance_cost(squared_distance, tolerance)
-                end_cost = (
-                    edge_cost
-                    + weights.route_distance * length * 0.5 * (point_cost + end_point_cost)
-                    + weights.sideways * abs(along.imag)
-                    + weights.no_progress * (length - along.real)
-                )
-                if end_cost > best_costs[end_index] + weights.beam_cost:
-                    continue
-                reached_index = max(reached_index, end_index)
-                for passed_index in range(index + 1, end_index + 1):
-                    best_costs[passed_index] = min(best_costs[passed_index], end_cost)
-                heapq.heappush(queue, (end_index * INDEX_STRIDE + end_cost, target + 0, edge + 0, state))
-
-    for state in range(state_count):
-        settled_indices[state_edges[state]] = -1
-        settled_indices[state_nodes[state]] = -1
-    return trace_back(states, parents, final_state)
+                    is_close = square_norm(gap) < MAX_DEVIATION**2
+                    if is_close and cost <= limits[end_index] and count < len(labels):
+                        latest = latest_labels[target]
+                        latest = latest if latest < count and labels[latest].node == target else -1
+                        is_behind = compute_dot(gap, tangents[end_index]) < -spacing
+                        if admit_label(
+                            labels, latest, slot, end_index, cost, is_behind, is_looped, loop_gap
+                        ):
+                            append_label(
+                                labels, tails, count, cost, target, edge, end_index, slot, latest
+                            )
+                            latest_labels[target] = count
+                            count += 1
+                            for passed in range(index + 1, end_index + 1):
+                                limits[passed] = min(limits[passed], cost + weights.beam)
+                    end_index = find_match(guide_points, end, end_index + 1, stop_index, False)
+                    if end_index > stop_index:
+                        break
+    return trace_back(labels, last_index)
 
 
 @compile_kernel
-def trace_back(states: Walk, parents: IndexArray, final_state: int) -> Walk:
-    path = np.empty(len(parents), np.int32)
-    first = len(path)
-    state = final_state
-    while state >= 0:
-        first -= 1
-        path[first] = state
-        state = parents[state]
-    path = path[first:]
-    return Walk(states.nodes[path], states.edges[path], states.indices[path])
+def compute_miss(gap: complex) -> float:
+    squared_distance = square_norm(gap)
+    return squared_distance * (1 + squared_distance / SOFT_DEVIATION**2)
+
+
+@compile_kernel
+def compute_segment_miss(point: complex, start: complex, end: complex) -> float:
+    vector = end - start
+    fraction = compute_dot(point - start, vector) / (square_norm(vector) + 1e-18)
+    return compute_miss(point - start - vector * min(1.0, max(0.0, fraction)))
+
+
+@compile_kernel
+def measure_turn(heading: complex, vector: complex) -> float:
+    """Return 0 for straight on, 1 for a right angle and 2 for turning back."""
+    lengths = math.sqrt(square_norm(heading) * square_norm(vector) + 1e-30)
+    return 1 - compute_dot(heading, vector) / lengths
+
+
+@compile_kernel
+def find_match(
+    guide_points: PointArray, point: complex, index: int, stop_index: int, is_falling: bool
+) -> int:
+    """Return the next index at which the distance to point stops falling, or stop_index + 1.
+
+    is_falling tells whether the distance was falling on arrival at index. The guide's last point
+    counts as a match while the distance still falls there.
+    """
+    last_index = len(guide_points) - 1
+    distance = square_norm(point - guide_points[min(index, last_index)])
+    while index <= stop_index:
+        next_distance = square_norm(point - guide_points[min(index + 1, last_index)])
+        if is_falling and next_distance >= distance:
+            break
+        is_falling = next_distance < distance
+        index, distance = index + 1, next_distance
+    return index
+
+
+@compile_kernel
+def admit_label(
+    labels: Labels,
+    latest: int,
+    parent: int,
+    index: int,
+    cost: float,
+    is_behind: bool,
+    is_looped: BoolArray,
+    loop_gap: int,
+) -> bool:
+    """Compare a new label with the others of its node, from latest back, and retire a dearer one.
+
+    It is refused if an equal label is cheaper, if it only falls back to a node that was already
+    reached, or if it closes a spur or a small loop that the outline does not have.
+    """
+    other = latest
+    while other >= 0:
+        gap = index - labels[other].index
+        if gap == 0:
+            if labels[other].cost <= cost:
+                return False
+            labels[other].cost = np.inf
+        elif 0 < gap <= loop_gap and not is_looped[index - gap // 2]:
+            ancestor = parent
+            while ancestor > other and not is_behind:
+                ancestor = labels[ancestor].parent
+            if is_behind or ancestor == other:
+                return False
+        other = labels[other].previous_of_node
+    return True
+
+
+@compile_kernel
+def append_label(
+    labels: Labels,
+    tails: np.ndarray[Any, Any],
+    slot: int,
+    cost: float,
+    node: int,
+    edge: int,
+    index: int,
+    parent: int,
+    previous_of_node: int,
+) -> None:
+    labels[tails[index]].next_of_index = slot
+    tails[index] = slot
+    label = labels[slot]
+    label.cost, label.node, label.edge, label.index = cost, node, edge, index
+    label.parent, label.next_of_index, label.previous_of_node = parent, -1, previous_of_node
+
+
+@compile_kernel
+def trace_back(labels: Labels, last_index: int) -> Walk:
+    """Return the walk to the cheapest label in the queue of last_index."""
+    best_slot = slot = last_index
+    while slot >= 0:
+        best_slot = slot if labels[slot].cost < labels[best_slot].cost else best_slot
+        slot = labels[slot].next_of_index
+    count, slot = 0, best_slot
+    while slot > last_index:
+        count, slot = count + 1, labels[slot].parent
+    nodes, edges = np.empty(count, np.int32), np.empty(count, np.int32)
+    slot = best_slot
+    for step in range(count - 1, -1, -1):
+        nodes[step], edges[step], slot = labels[slot].node, labels[slot].edge, labels[slot].parent
+    return Walk(nodes, edges)

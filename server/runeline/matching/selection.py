@@ -1,6 +1,6 @@
 """Chooses candidates that are good and that differ in ways that matter."""
 
-from collections.abc import Callable, Iterable
+from collections.abc import Iterable
 from enum import Enum, auto
 
 from runeline.matching.candidates import SAMPLE_COUNT, Candidate
@@ -9,9 +9,11 @@ from runeline.matching.polylines import mark_close_samples
 MAX_SUGGESTION_COUNT = 6
 NEAR_START_DISTANCE_M = 300.0
 UPRIGHT_TILT_DEGREES = 20.0
-# Routes differ when at most this fraction of each runs within about OVERLAP_DISTANCE_M of the other.
+# Two routes differ when at most this fraction of each runs along the other.
 MAX_OVERLAP = 0.55
 OVERLAP_DISTANCE_M = 20.0
+# Drawings whose centres lie farther apart than this fraction of their size always differ.
+MAX_DUPLICATE_OFFSET = 0.5
 
 
 class Niche(Enum):
@@ -31,48 +33,49 @@ def is_in_niche(candidate: Candidate, niche: Niche) -> bool:
 
 
 def is_duplicate(first: Candidate, second: Candidate) -> bool:
-    first_placement, second_placement = first.similarity.placement, second.similarity.placement
-    if abs(first_placement.offset - second_placement.offset) > 0.5 * abs(first_placement.factor):
+    factor, offset = first.similarity.placement
+    if abs(second.similarity.placement.offset - offset) > MAX_DUPLICATE_OFFSET * abs(factor):
         return False
-    return max(measure_overlap(first, second), measure_overlap(second, first)) > MAX_OVERLAP
+    overlaps = (measure_overlap(*pair) for pair in ((first, second), (second, first)))
+    return any(overlap > MAX_OVERLAP for overlap in overlaps)
 
 
 def measure_overlap(candidate: Candidate, other: Candidate) -> float:
-    spacing_m = other.length_m / (SAMPLE_COUNT - 1)
-    tolerance_m = OVERLAP_DISTANCE_M + spacing_m / 2
+    """Return at least the fraction of candidate that runs within OVERLAP_DISTANCE_M of other."""
+    tolerance_m = OVERLAP_DISTANCE_M + other.length_m / (SAMPLE_COUNT - 1) / 2
     is_close = mark_close_samples(candidate.samples, other.samples, tolerance_m, 0)
     return int(is_close.sum()) / SAMPLE_COUNT
 
 
 def add_distinct(
-    chosen: list[Candidate],
-    ranked: Iterable[Candidate],
-    count: int,
-    is_eligible: Callable[[Candidate], bool] = lambda _: True,
+    chosen: list[Candidate], ranked: Iterable[Candidate], niche: Niche, count: int
 ) -> list[Candidate]:
-    """Append up to count eligible candidates that duplicate none of chosen, and return them."""
+    """Append up to count candidates of niche that duplicate none of chosen, and return them."""
     first_index = len(chosen)
     for candidate in ranked:
         if len(chosen) - first_index >= count:
             break
-        if is_eligible(candidate) and not any(is_duplicate(candidate, other) for other in chosen):
+        if is_in_niche(candidate, niche) and not any(
+            is_duplicate(candidate, other) for other in reversed(chosen)
+        ):
             chosen.append(candidate)
     return chosen[first_index:]
 
 
 def select_suggestions(candidates: list[Candidate]) -> list[Candidate]:
-    """Return the best route, a near and an upright one, then the next best, by score."""
-    ranked = sorted((item for item in candidates if item.is_valid), key=lambda item: item.cost)
-    hits = [candidate for candidate in ranked if candidate.is_hit]
-    if hits:
-        # The score ignores distance and distortion, so a lesser route could otherwise lead.
-        top_score = hits[0].similarity.score
-        ranked = hits + [
-            item for item in ranked if not item.is_hit and item.similarity.score < top_score
-        ]
-    chosen: list[Candidate] = []
-    for niche in Niche:
-        if not any(is_in_niche(candidate, niche) for candidate in chosen):
-            add_distinct(chosen, (item for item in ranked if is_in_niche(item, niche)), 1)
-    add_distinct(chosen, ranked, MAX_SUGGESTION_COUNT - len(chosen))
+    """Return the best route, a near and an upright one, and the next best, sorted by score."""
+    valid = (candidate for candidate in candidates if candidate.is_valid)
+    ranked = sorted(valid, key=lambda candidate: (not candidate.is_hit, candidate.cost))
+    if not ranked:
+        return []
+    # The score ignores distance and distortion, so a lesser route that outscores the best would
+    # lead the list. Only a hit may, and only to fill a niche.
+    best = ranked[0]
+    followers = [item for item in ranked if item.similarity.score <= best.similarity.score]
+    chosen = [best]
+    for niche in (Niche.NEAR, Niche.UPRIGHT):
+        for pool in (followers, (item for item in ranked if item.is_hit)):
+            if not any(is_in_niche(candidate, niche) for candidate in chosen):
+                add_distinct(chosen, pool, niche, 1)
+    add_distinct(chosen, followers, Niche.ANY, MAX_SUGGESTION_COUNT - len(chosen))
     return sorted(chosen, key=lambda candidate: -candidate.similarity.score)

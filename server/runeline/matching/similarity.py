@@ -126,7 +126,9 @@ def measure_distortion(
     squared_total = squared_worst = angle_total = 0.0
     for pair in range(len(point_indices)):
         point_index, sample_index = point_indices[pair], sample_indices[pair]
-        squared_distance = square_norm(points[point_index] * factor + offset - samples[sample_index])
+        squared_distance = square_norm(
+            points[point_index] * factor + offset - samples[sample_index]
+        )
         squared_total += squared_distance
         squared_worst = max(squared_worst, squared_distance)
         turn = tangents[point_index] * factor * sample_tangents[sample_index].conjugate()

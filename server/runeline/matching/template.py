@@ -1,11 +1,11 @@
 """What the stages need to know about an outline, computed once for each search."""
 
 from dataclasses import dataclass
-from typing import NamedTuple
+from typing import NamedTuple, TypeVar
 
 import numpy as np
 
-from runeline.arrays import BoolArray, FloatArray, PointArray
+from runeline.arrays import BoolArray, FloatArray, IndexArray, PointArray
 from runeline.matching.polylines import (
     compute_tangents,
     count_longest_run,
@@ -22,8 +22,13 @@ CONTACT_WIDTH = 0.025
 # A route loses each loop up to this length, unless the outline has a loop or a stem there.
 MAX_SMALL_LOOP_LENGTH = 0.5
 MIN_DRAWN_LOOP_LENGTH = 0.24
+MAX_SKIPPED_LENGTH = 0.4
+# An arc is a corner that can be cut when its chord is shorter than this fraction of it.
+MAX_CORNER_CHORD_RATIO = 0.8
 MAX_SYMMETRY_ORDER = 5
 SYMMETRY_TOLERANCE = 0.01
+
+Angle = TypeVar("Angle", float, FloatArray)
 
 
 class Guide(NamedTuple):
@@ -35,6 +40,8 @@ class Guide(NamedTuple):
     weights: FloatArray
     # True on the outline's own stems and small loops, where a route may turn back or loop.
     is_looped: BoolArray
+    # How many points ahead of each a route can rejoin the outline by cutting a corner.
+    skip_counts: IndexArray
     spacing: float
 
 
@@ -48,6 +55,12 @@ class Template:
     symmetry_order: int
     # The longest stretch on which the outline runs along itself, as a fraction of its length.
     retrace_fraction: float
+
+
+def compute_tilt(angle: Angle, template: Template) -> Angle:
+    """Convert an anticlockwise rotation in radians to the equivalent bearing nearest to north."""
+    period = 360 / template.symmetry_order
+    return (-angle * 180 / np.pi + period / 2) % period - period / 2
 
 
 def build_template(outline: PointArray, contact_width: float = CONTACT_WIDTH) -> Template:
@@ -65,11 +78,14 @@ def build_template(outline: PointArray, contact_width: float = CONTACT_WIDTH) ->
     min_loop_count = round(max(MIN_DRAWN_LOOP_LENGTH, 4 * contact_width) / spacing)
     is_looped = mark_small_loops(points, is_closed, spacing, contact_width, min_loop_count)
     is_touching = mark_close_samples(points, points, contact_width, min_loop_count)
+    skip_counts = count_skippable_points(points, spacing)
     retrace_count = count_longest_run(is_looped | is_touching)
     return Template(
         outline=outline,
         is_closed=is_closed,
-        guide=Guide(points, tangents, 1 + CORNER_WEIGHT * sharpness, is_looped, spacing),
+        guide=Guide(
+            points, tangents, 1 + CORNER_WEIGHT * sharpness, is_looped, skip_counts, spacing
+        ),
         symmetry_order=find_symmetry_order(outline, is_closed),
         retrace_fraction=retrace_count / count if retrace_count >= min_loop_count else 0.0,
     )
@@ -85,6 +101,14 @@ def mark_small_loops(
             if is_closed or start + gap < len(points):
                 is_looped[np.arange(start, start + gap + 1) % len(points)] = True
     return is_looped
+
+
+def count_skippable_points(points: PointArray, spacing: float) -> IndexArray:
+    skip_counts = np.zeros(len(points), np.int32)
+    for gap in range(2, round(MAX_SKIPPED_LENGTH / spacing) + 1):
+        chords = np.abs(points - np.roll(points, -gap))
+        skip_counts[chords < MAX_CORNER_CHORD_RATIO * gap * spacing] = gap
+    return skip_counts
 
 
 def find_symmetry_order(outline: PointArray, is_closed: bool) -> int:

@@ -16,6 +16,8 @@ from runeline.matching.kernels import compile_kernel
 from runeline.matching.network import SegmentFlag
 
 MAX_CLUSTER_QUEUE_LENGTH = 1 << 16
+# Between junctions, centres lie this many times farther apart.
+BEND_SPACING_RATIO = 2.0
 
 
 @dataclass(frozen=True)
@@ -69,10 +71,11 @@ def grow_clusters(
     """Return each node's nearest centre and its distance. Unclaimed nodes become centres."""
     _, first_edges, targets, lengths_m, _ = graph
     centres = np.full(len(graph.points), -1, np.int32)
-    distances_m = np.full(len(graph.points), radius_m)
+    distances_m = np.full(len(graph.points), radius_m * BEND_SPACING_RATIO)
     queue = np.empty(MAX_CLUSTER_QUEUE_LENGTH, np.int32)
     for centre in order:
-        if centres[centre] >= 0:
+        is_junction = first_edges[centre + 1] - first_edges[centre] > 2
+        if centres[centre] >= 0 and (distances_m[centre] < radius_m or not is_junction):
             continue
         centres[centre], distances_m[centre], queue[0] = centre, 0.0, centre
         head, tail = 0, 1

@@ -1,18 +1,19 @@
 """Turns a placement into a walk: first on the thinned graph, then on the streets along it."""
 
 import math
+from typing import NamedTuple
 
 import numpy as np
 
 from runeline.arrays import BoolArray, IndexArray, PointArray
-from runeline.matching.graph import Graph
+from runeline.matching.graph import Graph, Walk
 from runeline.matching.kernels import compile_kernel, square_norm
 from runeline.matching.placement import Placement
 from runeline.matching.preferences import WAY_COSTS
-from runeline.matching.routing import Walk, Weights, follow_guide
+from runeline.matching.routing import Weights, Workspace, create_workspace, follow_guide
 from runeline.matching.template import Guide, Template
 from runeline.matching.thinning import ThinnedGraph
-from runeline.matching.walks import erase_small_loops, extract_lap
+from runeline.matching.walks import extract_lap
 
 # A closed outline is followed for a lap and this much more, from one of several starts.
 LAP_OVERLAP = 0.25
@@ -22,74 +23,60 @@ START_NODE_COUNT = 8
 MIN_WALK_NODE_COUNT = 3
 
 
-class Router:
-    """Routes on one graph, and owns the scratch space for it."""
+class Layer(NamedTuple):
+    graph: Graph
+    is_allowed: BoolArray
+    workspace: Workspace
 
-    def __init__(self, graph: Graph, template: Template) -> None:
-        self._graph = graph
-        self._lap_index_count = len(template.guide.points) if template.is_closed else 0
-        self._settled_indices = np.full(len(graph.targets) + len(graph.points) + 1, -1, np.int32)
-        self._positions = np.zeros(len(graph.points), np.int32)
 
-    def find_walk(
-        self,
-        guide: Guide,
-        placement: Placement,
-        weights: Weights,
-        start_nodes: IndexArray,
-        is_allowed: BoolArray,
-    ) -> Walk | None:
-        walk = follow_guide(
-            self._graph,
-            guide,
-            placement,
-            weights,
-            WAY_COSTS,
-            start_nodes,
-            is_allowed,
-            self._settled_indices,
-        )
-        walk = erase_small_loops(walk, guide, self._positions)
-        if self._lap_index_count:
-            walk = extract_lap(walk, self._lap_index_count)
-        return walk if len(walk.nodes) >= MIN_WALK_NODE_COUNT else None
+def create_layer(graph: Graph, is_allowed: bool) -> Layer:
+    return Layer(graph, np.full(len(graph.points), is_allowed), create_workspace(graph))
 
 
 class Tracer:
     """Traces one outline at any placement. lap_start picks where a closed outline begins."""
 
     def __init__(self, streets: Graph, thinned: ThinnedGraph, template: Template) -> None:
+        self.street_node_count = len(streets.points)
         self._thinned = thinned
+        self._is_closed = template.is_closed
         self._guides = build_lap_guides(template)
-        self._thinned_router = Router(thinned.graph, template)
-        self._street_router = Router(streets, template)
-        self._linked_nodes = np.flatnonzero(np.diff(thinned.graph.first_edges)).astype(np.int32)
-        self._is_cluster_allowed = np.ones(len(thinned.graph.points), np.bool_)
-        self._is_in_corridor = np.zeros(len(streets.points), np.bool_)
+        self._linked_clusters = np.flatnonzero(np.diff(thinned.graph.first_edges)).astype(np.int32)
+        self._thinned_layer = create_layer(thinned.graph, is_allowed=True)
+        self._street_layer = create_layer(streets, is_allowed=False)
 
     def trace_thinned(self, placement: Placement, weights: Weights, lap_start: int) -> Walk | None:
         guide = self._guides[lap_start % len(self._guides)]
-        start_nodes = self._find_start_clusters(guide, placement, self._linked_nodes)
-        return self._thinned_router.find_walk(
-            guide, placement, weights, start_nodes, self._is_cluster_allowed
-        )
+        start_clusters = self._find_start_clusters(guide, placement, self._linked_clusters)
+        return self._find_walk(self._thinned_layer, guide, placement, weights, start_clusters)
 
-    def trace_streets(
-        self, thinned_walk: Walk, placement: Placement, weights: Weights, lap_start: int
-    ) -> Walk | None:
-        """Route on the streets within the clusters that thinned_walk passes.
+    def trace_streets(self, placement: Placement, weights: Weights, lap_start: int) -> Walk | None:
+        """Route on the streets within the clusters that the thinned walk passes.
 
         That corridor keeps the router from going up one pavement and back down the other.
         """
+        thinned_walk = self.trace_thinned(placement, weights, lap_start)
+        if thinned_walk is None:
+            return None
         thinned, guide = self._thinned, self._guides[lap_start % len(self._guides)]
         start_clusters = self._find_start_clusters(guide, placement, np.sort(thinned_walk.nodes))
+        start_nodes = thinned.centre_nodes[start_clusters]
         corridor = list_members(thinned.first_members, thinned.members, thinned_walk.nodes)
-        self._is_in_corridor[corridor] = True
-        walk = self._street_router.find_walk(
-            guide, placement, weights, thinned.centre_nodes[start_clusters], self._is_in_corridor
-        )
-        self._is_in_corridor[corridor] = False
+        self._street_layer.is_allowed[corridor] = True
+        walk = self._find_walk(self._street_layer, guide, placement, weights, start_nodes)
+        self._street_layer.is_allowed[corridor] = False
         return walk
+
+    def _find_walk(
+        self, layer: Layer, guide: Guide, placement: Placement, weights: Weights, starts: IndexArray
+    ) -> Walk | None:
+        graph, is_allowed, workspace = layer
+        walk = follow_guide(
+            graph, guide, placement, weights, WAY_COSTS, starts, is_allowed, workspace
+        )
+        if self._is_closed and len(walk.nodes):
+            walk = extract_lap(walk)
+        return walk if len(walk.nodes) >= MIN_WALK_NODE_COUNT else None
 
     def _find_start_clusters(
         self, guide: Guide, placement: Placement, clusters: IndexArray
@@ -108,10 +95,15 @@ def build_lap_guides(template: Template) -> list[Guide]:
     for lap_start in range(LAP_START_COUNT):
         first_index = lap_start * count // LAP_START_COUNT
         order = (first_index + np.arange(math.ceil(count * (1 + LAP_OVERLAP)))) % count
-        arrays = guide.points, guide.tangents, guide.weights, guide.is_looped
-        points, tangents, weights, is_looped = arrays
         guides.append(
-            Guide(points[order], tangents[order], weights[order], is_looped[order], guide.spacing)
+            Guide(
+                guide.points[order],
+                guide.tangents[order],
+                guide.weights[order],
+                guide.is_looped[order],
+                guide.skip_counts[order],
+                guide.spacing,
+            )
         )
     return guides
 
@@ -142,7 +134,9 @@ def find_nearest_nodes(
 
 
 @compile_kernel
-def list_members(first_members: IndexArray, members: IndexArray, clusters: IndexArray) -> IndexArray:
+def list_members(
+    first_members: IndexArray, members: IndexArray, clusters: IndexArray
+) -> IndexArray:
     nodes = np.empty((first_members[clusters + 1] - first_members[clusters]).sum(), np.int32)
     count = 0
     for cluster in clusters:
