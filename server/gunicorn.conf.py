@@ -2,13 +2,13 @@
 
 import gc
 
-from runeline.config import load_settings
+from runeline.config import Settings, load_settings
 from runeline.logs import build_log_config
 
 # Threads that stay free for HTTP requests when every socket is in use.
 REQUEST_THREAD_COUNT = 16
 
-settings = load_settings()
+settings = load_settings(Settings)
 
 wsgi_app = "runeline.app:create_app()"
 worker_class = "gthread"

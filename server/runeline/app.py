@@ -33,24 +33,23 @@ def create_command_app(database_url: str | None = None) -> APIFlask:
     app = APIFlask(__name__, title="Runeline API", version=version("runeline"), docs_path=None)
     app.openapi_version = "3.1.0"
     app.security_schemes = SECURITY_SCHEMES
-    init_database(app, database_url or CommandSettings().database_url)
+    init_database(app, database_url or load_settings(CommandSettings).database_url)
     init_errors(app)
     app.register_blueprint(examples_blueprint)
-    app.cli.add_command(examples_cli)
     app.register_blueprint(places_blueprint)
-    app.cli.add_command(places_cli)
     app.register_blueprint(auth_blueprint)
     app.register_blueprint(saved_routes_blueprint)
-    app.cli.add_command(regions_cli)
     app.register_blueprint(search_blueprint)
     app.register_blueprint(health_blueprint)
-    # Blueprints and command groups are registered here.
+    app.cli.add_command(examples_cli)
+    app.cli.add_command(places_cli)
+    app.cli.add_command(regions_cli)
     return app
 
 
 def create_app(settings: Settings | None = None) -> APIFlask:
     """Create the application of the API and the workers."""
-    settings = settings or load_settings()
+    settings = settings or load_settings(Settings)
     app = create_command_app(settings.database_url)
     app.config.update(
         SETTINGS=settings,
@@ -68,6 +67,6 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     init_rate_limits(app)
     init_broker(app, settings)
     init_live_updates(app, settings)
+    # The middleware must wrap Socket.IO's, so it comes last.
     init_middleware(app, settings)
-    # Extensions that need settings are initialised here.
     return app

@@ -7,14 +7,14 @@ import psycopg2
 from celery import Celery
 from flask import Flask, current_app
 from kombu.exceptions import KombuError
-from kombu.transport import TRANSPORT_ALIASES
+from kombu.transport import TRANSPORT_ALIASES, virtual
 from kombu.transport.sqlalchemy import Transport
 from sqlalchemy import text
 from sqlalchemy.exc import SQLAlchemyError
 
 from runeline.config import Settings
-from runeline.database import db
-from runeline.notifications import CONNECT_ARGUMENTS, Listener
+from runeline.database import CONNECT_ARGUMENTS, db
+from runeline.notifications import Listener
 
 # A trigger on kombu_message notifies this channel.
 MESSAGE_CHANNEL = "broker_messages"
@@ -26,13 +26,20 @@ PUBLISH_RETRY_POLICY = {"max_retries": 1, "interval_start": 0, "interval_step": 
 logger = logging.getLogger(__name__)
 
 
-class ListeningTransport(Transport):  # type: ignore[misc]
-    """Kombu's SQLAlchemy transport for consumers, which waits for NOTIFY instead of sleeping.
+class PostgresTransport(Transport):  # type: ignore[misc]
+    """Kombu's SQLAlchemy transport, made to reconnect after every error of a lost connection.
+
+    The original does not reconnect a closed channel, so one failed publish stops beat for good.
+    """
+
+    connection_errors = (SQLAlchemyError, psycopg2.Error, *virtual.Transport.connection_errors)
+
+
+class ListeningTransport(PostgresTransport):
+    """The transport of consumers, which waits for NOTIFY instead of polling.
 
     A message arrives within milliseconds, and an idle worker sends no queries.
     """
-
-    connection_errors = (SQLAlchemyError, psycopg2.Error)
 
     def establish_connection(self) -> Self:
         self.listener = Listener(self.client.hostname, MESSAGE_CHANNEL)
@@ -57,6 +64,7 @@ class ListeningTransport(Transport):  # type: ignore[misc]
             raise
 
 
+TRANSPORT_ALIASES["publishing-sqla"] = f"{__name__}:PostgresTransport"
 TRANSPORT_ALIASES["listening-sqla"] = f"{__name__}:ListeningTransport"
 
 
@@ -69,7 +77,7 @@ def build_broker_config(settings: Settings) -> dict[str, object]:
             "broker_heartbeat": 0,
         }
     return {
-        "broker_write_url": f"sqla+{settings.database_url}",
+        "broker_write_url": f"publishing-sqla+{settings.database_url}",
         "broker_read_url": f"listening-sqla+{settings.database_url}",
         # Each publisher in the pool takes a database connection.
         "broker_pool_limit": 2,

@@ -1,10 +1,12 @@
 """Typed settings, read from environment variables of the same name in upper case."""
 
-from typing import Annotated, Literal, cast
+from typing import Annotated, Literal, TypeVar, cast
 
 from flask import current_app
 from pydantic import AfterValidator, Field, HttpUrl, NameEmail, SecretStr, ValidationError
 from pydantic_settings import BaseSettings
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 DEVELOPMENT_DATABASE_URL = "postgresql:///runeline_dev"
 
@@ -14,7 +16,13 @@ def normalise_database_url(url: str) -> str:
     scheme, _, location = url.strip().partition("://")
     if scheme not in ("postgres", "postgresql", "postgresql+psycopg2"):
         raise ValueError("must start with postgresql:// or postgres://")
-    return f"postgresql+psycopg2://{location}"
+    normalised_url = f"postgresql+psycopg2://{location}"
+    try:
+        make_url(normalised_url)
+    except ArgumentError:
+        # The original message can quote a part of the password.
+        raise ValueError("must have the form postgresql://user:password@host:port/name") from None
+    return normalised_url
 
 
 DatabaseUrl = Annotated[str, AfterValidator(normalise_database_url)]
@@ -71,10 +79,13 @@ class Settings(BaseSettings):
     overpass_pause_s: float = Field(30, ge=0)
 
 
-def load_settings() -> Settings:
+SettingsT = TypeVar("SettingsT", bound=BaseSettings)
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
     """Read the settings from the environment, or exit with one line for each invalid variable."""
     try:
-        return Settings()
+        return settings_class()
     except ValidationError as error:
         lines = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
         raise SystemExit("\n".join(["Invalid settings:", *lines])) from None

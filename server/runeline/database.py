@@ -10,7 +10,16 @@ from sqlalchemy import DateTime, MetaData
 from sqlalchemy.orm import DeclarativeBase
 
 MIGRATION_DIRECTORY = Path(__file__).parent.parent / "migrations"
-CONNECT_TIMEOUT_S = 3
+POOL_TIMEOUT_S = 5
+# These bound the wait for a server that has vanished from the network: when connecting, when
+# sending, and when only waiting for a reply or a notification.
+CONNECT_ARGUMENTS = {
+    "connect_timeout": 3,
+    "tcp_user_timeout": 5000,
+    "keepalives_idle": 5,
+    "keepalives_interval": 1,
+    "keepalives_count": 3,
+}
 
 
 class Base(DeclarativeBase):
@@ -33,9 +42,10 @@ def init_database(app: Flask, database_url: str) -> None:
     app.config["SQLALCHEMY_DATABASE_URI"] = database_url
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         "pool_pre_ping": True,
+        "pool_timeout": POOL_TIMEOUT_S,
         # Statement parameters hold email addresses and coordinates, which must stay out of logs.
         "hide_parameters": True,
-        "connect_args": {"connect_timeout": CONNECT_TIMEOUT_S, "options": "-c timezone=UTC"},
+        "connect_args": {**CONNECT_ARGUMENTS, "options": "-c timezone=UTC"},
     }
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATION_DIRECTORY))

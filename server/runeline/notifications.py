@@ -4,15 +4,7 @@ import selectors
 
 import psycopg2
 
-from runeline.database import CONNECT_TIMEOUT_S
-
-# Keep-alive probes reveal a server that vanished while the connection was only listening.
-CONNECT_ARGUMENTS = {
-    "connect_timeout": CONNECT_TIMEOUT_S,
-    "keepalives_idle": 10,
-    "keepalives_interval": 2,
-    "keepalives_count": 3,
-}
+from runeline.database import CONNECT_ARGUMENTS
 
 
 class Listener:

@@ -2,6 +2,7 @@ from pathlib import Path
 
 import pytest
 
+from runeline.app import create_command_app
 from runeline.config import Settings, load_settings
 
 CONFIGURATION_PAGE = Path(__file__).parents[2] / "docs/configuration.md"
@@ -18,13 +19,28 @@ def test_missing_required_variable_is_named(monkeypatch, variable):
     monkeypatch.delenv(variable, raising=False)
 
     with pytest.raises(SystemExit, match=f"\n{variable}: Field required"):
-        load_settings()
+        load_settings(Settings)
 
 
-def test_settings_error_does_not_quote_the_value(monkeypatch):
-    monkeypatch.setenv("CELERY_BROKER_URL", "http://user:hunter2@broker.invalid")
+@pytest.mark.parametrize(
+    ("variable", "value"),
+    [
+        ("CELERY_BROKER_URL", "http://user:hunter2@broker.invalid"),
+        ("DATABASE_URL", "mysql://user:hunter2@database.invalid/runeline"),
+        ("DATABASE_URL", "postgresql://user:hunter2/runeline"),
+    ],
+)
+def test_settings_error_does_not_quote_the_value(monkeypatch, variable, value):
+    monkeypatch.setenv(variable, value)
 
-    with pytest.raises(SystemExit, match="CELERY_BROKER_URL") as exception_info:
-        load_settings()
+    with pytest.raises(SystemExit, match=variable) as exception_info:
+        load_settings(Settings)
 
     assert "hunter2" not in str(exception_info.value)
+
+
+def test_commands_report_invalid_database_url(monkeypatch):
+    monkeypatch.setenv("DATABASE_URL", "runeline")
+
+    with pytest.raises(SystemExit, match=r"DATABASE_URL: .* must start with postgresql://"):
+        create_command_app()

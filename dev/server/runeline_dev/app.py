@@ -18,8 +18,8 @@ PREFLIGHT_MAX_AGE_S = 3600
 def create_dev_app(
     settings: Settings | None = None, dev_settings: DevSettings | None = None
 ) -> Flask:
-    settings = settings or load_settings()
-    dev_settings = dev_settings or DevSettings()
+    settings = settings or load_settings(Settings)
+    dev_settings = dev_settings or load_settings(DevSettings)
 
     inbox = Inbox()
     if dev_settings.dev_has_inbox:

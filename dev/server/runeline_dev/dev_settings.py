@@ -3,7 +3,7 @@
 from pathlib import Path
 from typing import Annotated
 
-from pydantic import AfterValidator, DirectoryPath, Field, ValidationError
+from pydantic import AfterValidator, DirectoryPath, Field
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from runeline.config import DEVELOPMENT_DATABASE_URL, DatabaseUrl
@@ -26,11 +26,3 @@ class DevSettings(BaseSettings):
     dev_canned_job: str | None = None
     dev_has_demo_streets: bool = False
     dev_has_inbox: bool = False
-
-
-def load_dev_settings() -> DevSettings:
-    try:
-        return DevSettings()
-    except ValidationError as error:
-        lines = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
-        raise SystemExit("\n".join(lines)) from None

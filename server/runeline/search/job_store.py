@@ -8,8 +8,9 @@ from uuid import UUID, uuid4
 from sqlalchemy import ColumnElement, Text, delete, func, select, update
 
 from runeline.database import db
+from runeline.path_data.networks import Source
 from runeline.search.models import ACTIVE_STATUSES, Job, QueueName
-from runeline.search.schemas import Reason, SearchRequest, Source, Status
+from runeline.search.schemas import Reason, SearchRequest, Status
 
 JOB_CHANNEL = "search_jobs"
 JOB_TIMEOUT = timedelta(seconds=300)

@@ -8,7 +8,6 @@ from contextlib import closing
 from threading import Lock, Thread
 from uuid import UUID
 
-import psycopg2
 from flask import Flask, request
 from flask_socketio import SocketIO, emit, join_room
 from pydantic import ValidationError
@@ -107,7 +106,8 @@ class LiveUpdates:
         while self.should_keep_listening():
             try:
                 self.relay_notifications()
-            except (psycopg2.Error, SQLAlchemyError) as error:
+            except Exception as error:
+                # No error may end this thread, since the process would send no event again.
                 logger.warning("Listening for job changes failed: %s", type(error).__name__)
                 time.sleep(RECONNECT_DELAY_S)
 

@@ -9,10 +9,11 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from runeline.database import Base
-from runeline.search.schemas import Reason, Source, Status
+from runeline.path_data.networks import Source
+from runeline.search.schemas import Reason, Status
 
 QueueName = Literal["search", "download"]
-ACTIVE_STATUSES = ("queued", "preparing", "searching")
+ACTIVE_STATUSES: tuple[Status, ...] = ("queued", "preparing", "searching")
 
 
 class Job(Base):

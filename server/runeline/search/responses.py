@@ -3,9 +3,10 @@
 from uuid import UUID
 
 from runeline.matching.results import Route, SearchResult
+from runeline.path_data.networks import Source
 from runeline.search.job_store import Claim
 from runeline.search.models import Job
-from runeline.search.schemas import Alternative, SearchJob, Source, Status, Suggestion
+from runeline.search.schemas import Alternative, SearchJob, Status, Suggestion
 
 STATUS_TEXTS: dict[Status, str] = {
     "queued": "Waiting to start…",

@@ -7,12 +7,12 @@ from uuid import UUID
 from pydantic import Field
 
 from runeline.motifs.outlines import MotifChoice, MotifId
+from runeline.path_data.networks import Source
 from runeline.schemas import ApiModel, Bearing, Coordinate, Latitude, Longitude, Mode, TargetKm
 
 Status = Literal[
     "queued", "preparing", "searching", "done", "empty", "unsupported", "failed", "cancelled"
 ]
-Source = Literal["prepared", "online"]
 Reason = Literal[
     "no_match",
     "too_long_for_online",

@@ -6,7 +6,8 @@ import psutil
 import pytest
 from sqlalchemy import make_url
 
-from runeline_dev.dev_settings import DevSettings, load_dev_settings
+from runeline.config import load_settings
+from runeline_dev.dev_settings import DevSettings
 from runeline_dev.launcher import preflight
 from runeline_dev.launcher.process_group import ProcessGroup
 from runeline_dev.launcher.services import build_server_environment
@@ -45,7 +46,7 @@ def test_invalid_variable_is_named(monkeypatch):
     monkeypatch.setenv("API_PORT", "eighty")
 
     with pytest.raises(SystemExit, match="API_PORT: "):
-        load_dev_settings()
+        load_settings(DevSettings)
 
 
 def test_missing_database_is_created(missing_database_url, capsys):

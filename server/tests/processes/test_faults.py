@@ -1,5 +1,10 @@
 import uuid
+from functools import partial
 
+import pytest
+from kombu.exceptions import OperationalError as BrokerError
+
+from runeline.broker import get_celery
 from runeline.search.schemas import SearchRequest
 from runeline.search.submission import choose_initial_state, insert_job
 from tests.search.helpers import build_body, wait_until
@@ -83,3 +88,19 @@ def test_terminated_worker_gives_its_job_back(deployment):
 
 def test_running_worker_reports_that_it_is_ready(deployment):
     assert wait_until(lambda: deployment.request("GET", "/health").json()["workerReady"])
+
+
+def test_long_lived_publisher_recovers_after_failed_publish(deployment, cluster):
+    """The scheduler keeps one producer for its whole life."""
+    celery = get_celery(deployment.app)
+    with celery.connection_for_write() as connection:
+        publish = partial(
+            celery.send_task, "sweep_jobs", queue="maintenance", producer=connection.Producer()
+        )
+        publish()
+        cluster.stop()
+        with pytest.raises(BrokerError):
+            publish()
+        cluster.start()
+
+        assert publish().id

@@ -12,12 +12,12 @@ import flask_migrate
 import requests
 
 from runeline.app import create_command_app
-from runeline.config import load_settings
+from runeline.config import Settings, load_settings
 from runeline.database import db
 from runeline.path_data.errors import RegionImportError
 from runeline.places.town_import import has_towns
 from runeline_dev.canned_jobs import CANNED_JOB_NAMES
-from runeline_dev.dev_settings import DevSettings, load_dev_settings
+from runeline_dev.dev_settings import DevSettings
 from runeline_dev.launcher import preflight, services
 from runeline_dev.launcher.process_group import ProcessGroup
 from runeline_dev.overpass_stand_in import run_overpass_stand_in
@@ -115,7 +115,7 @@ def print_addresses(
 
 
 def run(arguments: argparse.Namespace, stack: ExitStack) -> None:
-    settings = load_dev_settings()
+    settings = load_settings(DevSettings)
     has_metro = not arguments.no_metro
     run_preflight_checks(settings, has_metro)
 
@@ -129,7 +129,7 @@ def run(arguments: argparse.Namespace, stack: ExitStack) -> None:
         "DEV_CANNED_JOB": arguments.canned_job or "",
     }
     os.environ.update(services.build_server_environment(settings, overrides))
-    load_settings()
+    load_settings(Settings)
 
     processes = stack.enter_context(ProcessGroup())
     stack.callback(ignore_stop_signals)

@@ -7,7 +7,7 @@ from pathlib import Path
 from sqlalchemy import URL, NullPool, create_engine, make_url
 from sqlalchemy.exc import DBAPIError
 
-from runeline.database import CONNECT_TIMEOUT_S
+from runeline.database import CONNECT_ARGUMENTS
 
 
 def check_node_packages(root_directory: Path) -> None:
@@ -32,7 +32,7 @@ def execute_statement(url: URL, statement: str) -> None:
         url,
         poolclass=NullPool,
         isolation_level="AUTOCOMMIT",
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_S},
+        connect_args=CONNECT_ARGUMENTS,
     )
     with engine.connect() as connection:
         connection.exec_driver_sql(statement)
