@@ -1,5 +1,5 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 
 import { getFocusCoordinate, projectToScreen } from '../../../src/geometry/camera';
 import { RouteDetailScreen } from '../../../src/screens/RouteDetailScreen';
@@ -37,10 +37,14 @@ const selectOrientation = (name) => fireEventAsync.press(screen.getByRole('radio
 const panMap = () => act(async () => getMapProps().onGestureStart());
 const getCamera = () => getMapProps().cameraMove.camera;
 
-async function setAppState(state) {
+async function emitEvent(mockedModule, eventName, value) {
+  const calls = mockedModule.addEventListener.mock.calls.filter(([name]) => name === eventName);
+  await act(async () => calls.forEach(([, listener]) => listener(value)));
+}
+
+function setAppState(state) {
   AppState.currentState = state;
-  const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
-  await act(async () => listeners.forEach(([, listener]) => listener(state)));
+  return emitEvent(AppState, 'change', state);
 }
 
 async function renderFollowing(permission = 'granted') {
@@ -114,6 +118,12 @@ describe('camera', () => {
     await panMap();
     await selectOrientation('Shape-upright');
     expect(getCamera().bearing).toBe(130);
+  });
+
+  it('cuts instead of animating with Reduce Motion', async () => {
+    await renderRoute();
+    await emitEvent(AccessibilityInfo, 'reduceMotionChanged', true);
+    expect(getMapProps().cameraMove.durationMs).toBe(0);
   });
 
   it('offers no recentre button before panning', async () => {

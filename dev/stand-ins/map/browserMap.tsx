@@ -12,6 +12,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { MAX_ZOOM, MIN_ZOOM, type MapCamera } from '../../../src/geometry/camera';
 import { normalizeBearing } from '../../../src/geometry/coordinates';
 import type { MapAdapter, MapOverlay, MapViewProps } from '../../../src/platform/map';
+import { TILE_SOURCE_ID } from '../../../src/services/map/baseLayers';
 import { createBrowserSnapshot } from './browserSnapshot';
 
 function getCamera(map: MapLibreMap): MapCamera {
@@ -87,7 +88,13 @@ function BrowserMapView(props: MapViewProps) {
     map.on('movestart', ({ originalEvent }) => originalEvent && getProps().onGestureStart());
     map.on('moveend', () => getProps().onCameraIdle(getCamera(map)));
     map.on('error', ({ error }) => console.warn(`Map error: ${error.message}`));
-    return () => map.remove();
+    // MapLibre Native retries failed tiles when the connection returns, and maplibre-gl does not.
+    const reloadTiles = () => map.refreshTiles(TILE_SOURCE_ID);
+    window.addEventListener('online', reloadTiles);
+    return () => {
+      window.removeEventListener('online', reloadTiles);
+      map.remove();
+    };
   }, []);
 
   useEffect(() => {

@@ -30,6 +30,7 @@ function AttributionLinks() {
         variant="caption"
         color="secondaryText"
         maxFontSizeMultiplier={breakpoints.largeFontScale}
+        style={styles.linkText}
       >
         {t(`attribution.${key}`)}
       </AppText>
@@ -68,7 +69,9 @@ const styles = StyleSheet.create({
   centeredRow: { justifyContent: 'center' },
   logo: { width: 65, height: 17 },
   links: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1 },
-  glassLinks: { paddingHorizontal: 3 },
+  glassLinks: { paddingHorizontal: spacing.xs },
   link: { paddingHorizontal: 3, paddingVertical: spacing.xs },
+  // One point below the caption size, so that the row fits a width of 360 in every language.
+  linkText: { fontSize: 11 },
   pressedLink: { opacity: 0.6 },
 });

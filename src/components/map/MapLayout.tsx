@@ -13,9 +13,9 @@ import { MapControls } from './MapControls';
 import { MapLoadError } from './MapLoadError';
 
 const EDGE_MARGIN = spacing.md;
+/** Shares of the window's height. With large text, the panel shrinks to leave the map its share. */
 const MAX_PANEL_SHARE = 0.55;
-/** The zoom buttons are hidden in a free area shorter than this. */
-const MIN_CONTROLS_HEIGHT = 2 * sizes.touchTarget + spacing.lg;
+const MIN_MAP_SHARE = 0.24;
 
 interface MapLayoutProps extends MapCanvasProps {
   /** Controls at the top of the screen. A screen without them is a tab. */
@@ -44,10 +44,11 @@ export function MapLayout({
   const { height: windowHeight, isWide } = useLayout();
   const { hasFailed, recoveryCount } = useTileAvailability();
   const framesRef = useRef<{ size?: ViewSize; freeArea?: LayoutRectangle }>({});
-  const [hasControlSpace, setHasControlSpace] = useState(true);
   const [panelHeight, setPanelHeight] = useState(0);
 
   const isTab = topBar === undefined;
+  // Only Home's panel has a field. Elsewhere the keyboard belongs to a dialog above the map.
+  const ControlFrame = isTab ? KeyboardAvoider : View;
   const isMapCovered = isPanelExpanded && !isWide;
   const margins = {
     top: insets.top + EDGE_MARGIN,
@@ -65,9 +66,9 @@ export function MapLayout({
     const { x, y, width, height } = freeArea;
     const [right, bottom] = [size.width - x - width, size.height - y - height];
     camera.setViewport({ ...size, padding: { top: y, right, bottom, left: x } });
-    setHasControlSpace(height >= MIN_CONTROLS_HEIGHT);
   }
 
+  const freeAreaStyle = { flexGrow: 1, minHeight: windowHeight * MIN_MAP_SHARE };
   const columnStyle = [styles.column, { left: margins.left }];
   const panelStyle = isWide
     ? [columnStyle, isTab ? { top: margins.top } : { bottom: margins.bottom }, styles.columnPanel]
@@ -84,9 +85,10 @@ export function MapLayout({
       }
     >
       <MapCanvas {...canvasProps} reloadCount={recoveryCount} />
-      <KeyboardAvoider
+      <ControlFrame
         pointerEvents="box-none"
         style={{
+          flex: 1,
           paddingTop: margins.top,
           paddingRight: margins.right,
           paddingBottom: margins.bottom,
@@ -99,10 +101,10 @@ export function MapLayout({
         {hasFailed && !isMapCovered && <MapLoadError />}
         <View
           testID="map-free-area"
-          style={[styles.passThrough, !isMapCovered && styles.freeArea]}
+          style={[styles.passThrough, !isMapCovered && freeAreaStyle]}
           onLayout={({ nativeEvent }) => updateViewport({ freeArea: nativeEvent.layout })}
         >
-          {isInteractive && hasControlSpace && !isMapCovered && (
+          {isInteractive && !isMapCovered && (
             <MapControls camera={camera} canRecenter={canRecenter} />
           )}
         </View>
@@ -113,7 +115,7 @@ export function MapLayout({
         >
           {children}
         </GlassPanel>
-      </KeyboardAvoider>
+      </ControlFrame>
     </View>
   );
 }
@@ -121,7 +123,6 @@ export function MapLayout({
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.landFill },
   passThrough: { pointerEvents: 'box-none' },
-  freeArea: { flex: 1 },
   bottomPanel: { marginTop: spacing.sm },
   expandedPanel: { flex: 1 },
   column: { position: 'absolute', width: sizes.panelWidth },

@@ -64,8 +64,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     borderCurve: 'continuous',
   },
+  rowTile: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
   // Tiles are equally wide, unless a long label needs more room to stay on one line.
-  rowTile: { flexGrow: 1, flexShrink: 1, minWidth: 84, gap: spacing.xs },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 76 },
   stackedTile: { flexDirection: 'row', gap: spacing.sm },
 });

@@ -56,18 +56,18 @@ export function RouteFacts({ route }: { route: RouteView }) {
 
   return (
     <View style={styles.facts}>
-      <AppText variant="detail" aria-label={spokenFigures.join(', ')} style={styles.figures}>
-        {joinFacts(figures)}
-      </AppText>
+      <View style={styles.figureRow}>
+        <AppText variant="detail" aria-label={spokenFigures.join(', ')} style={styles.figures}>
+          {joinFacts(figures)}
+        </AppText>
+        {kind === 'example' && (
+          <Chip tone="caution" icon="footsteps-outline" label={t('route.notTested')} />
+        )}
+      </View>
       {notes.length > 0 && (
         <AppText variant="detail" color="secondaryText" aria-label={notes.join(', ')}>
           {joinFacts(notes)}
         </AppText>
-      )}
-      {kind === 'example' && (
-        <View style={styles.chip}>
-          <Chip tone="caution" icon="footsteps-outline" label={t('route.notTested')} />
-        </View>
       )}
     </View>
   );
@@ -75,6 +75,11 @@ export function RouteFacts({ route }: { route: RouteView }) {
 
 const styles = StyleSheet.create({
   facts: { gap: 2 },
-  figures: { fontFamily: fontFamilies.semiBold },
-  chip: { marginTop: spacing.xs },
+  figureRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  figures: { flexShrink: 1, fontFamily: fontFamilies.semiBold },
 });
