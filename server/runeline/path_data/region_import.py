@@ -4,7 +4,7 @@ from contextlib import closing
 from pathlib import Path
 
 import shapely
-from sqlalchemy import func, insert, select
+from sqlalchemy import func, insert, select, text
 from tqdm import tqdm
 
 from runeline.database import db
@@ -87,5 +87,8 @@ def import_region(
         db.session.flush()
         store_tiles(region, spool)
     parser.places.store(region.id)
+    db.session.commit()
+    # With the statistics of the smaller table, searches could scan all of it until autovacuum runs.
+    db.session.execute(text(f"ANALYZE {RegionTile.__tablename__} (cell, region_id)"))
     db.session.commit()
     return region
