@@ -47,7 +47,7 @@ async function scrollToEnd(page: Page) {
   await page.mouse.wheel(0, 10_000);
 }
 
-scene('sign-in', async ({ page, t, capture }) => {
+scene('sign-in', async ({ page, context, t, capture }) => {
   const email = createEmail();
   const codeField = getField(page, t('library:signIn.codeLabel'));
   await openApp(page);
@@ -57,6 +57,9 @@ scene('sign-in', async ({ page, t, capture }) => {
   await capture('account-guest');
   await pressButton(page, t('common:actions.signIn'));
   await capture('sign-in-email');
+  await context.setOffline(true);
+  await capture('sign-in-offline');
+  await context.setOffline(false);
 
   await getField(page, t('library:signIn.emailLabel')).fill('anna@example');
   await pressButton(page, t('library:signIn.sendCode'));

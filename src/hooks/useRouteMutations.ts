@@ -36,8 +36,10 @@ function useReportedMutation<Variables>(
 const COLLECTION_CHANGE_OPTIONS = {
   // Changes run one after another, so a save never overtakes the deletion that frees its slot.
   scope: { id: 'savedRoutes' },
-  // After a failure too: a reply may have been lost, or another device may have changed the list.
-  onSettled: invalidateCachedRoutes,
+  // After a failure, a reply may have been lost, or another device may have changed the list.
+  onSettled: (_data: unknown, error: Error | null) => {
+    if (error !== null) invalidateCachedRoutes();
+  },
 };
 
 export function useSaveRoute(route: RouteView, handlers: OutcomeHandlers) {

@@ -3,14 +3,12 @@ import { Keyboard, StyleSheet } from 'react-native';
 
 import { CodeStep } from '../components/auth/CodeStep';
 import { EmailStep } from '../components/auth/EmailStep';
-import { Screen, ScreenHeader } from '../components/common';
+import { FORM_MAX_WIDTH, SignInHeader } from '../components/auth/SignInHeader';
+import { Screen } from '../components/common';
 import { useSendCode, type SentCode } from '../hooks/useSignInRequests';
 import type { RootStackScreenProps } from '../navigation/types';
 import { getSession } from '../stores/sessionStore';
 import { closeSignInPrompt } from '../stores/signInPromptStore';
-import { spacing } from '../theme';
-
-const FORM_MAX_WIDTH = 480;
 
 export function SignInScreen({ navigation, route }: RootStackScreenProps<'SignIn'>) {
   // After a refused refresh, the expired session still holds the address.
@@ -43,7 +41,7 @@ export function SignInScreen({ navigation, route }: RootStackScreenProps<'SignIn
   }
 
   return (
-    <Screen header={<ScreenHeader onClose={navigation.goBack} />} contentStyle={styles.content}>
+    <Screen header={<SignInHeader onClose={navigation.goBack} />} contentStyle={styles.content}>
       {sentCode === null ? (
         <EmailStep reason={route.params.reason} initialEmail={email} onCodeSent={showCodeStep} />
       ) : (
@@ -60,5 +58,5 @@ export function SignInScreen({ navigation, route }: RootStackScreenProps<'SignIn
 }
 
 const styles = StyleSheet.create({
-  content: { maxWidth: FORM_MAX_WIDTH, paddingTop: spacing.sm },
+  content: { maxWidth: FORM_MAX_WIDTH },
 });

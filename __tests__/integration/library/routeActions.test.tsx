@@ -56,6 +56,13 @@ describe('saving', () => {
     expect(server.routes).toMatchObject([{ name: 'Sunday' }]);
   });
 
+  test('marks the route as saved although the list had failed to load', async () => {
+    apiMock.onGet('/routes').replyOnce(429, createErrorBody('rate_limited'));
+    await renderExample();
+    await submitName('Sunday');
+    expect(await screen.findByRole('button', { name: 'Saved' })).toBeOnTheScreen();
+  });
+
   test('refuses a blank name', async () => {
     await renderExample();
     await submitName('  ');

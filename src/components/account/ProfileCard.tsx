@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useLayout } from '../../hooks/useLayout';
 import { requestSignIn } from '../../stores/signInPromptStore';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { AppText, Icon, PressableScale } from '../common';
@@ -9,8 +10,9 @@ import { AppText, Icon, PressableScale } from '../common';
 export function ProfileCard({ email }: { email: string | undefined }) {
   const { t } = useTranslation(['library', 'common']);
   const styles = useStyles();
+  const { isHugeText } = useLayout();
 
-  const avatar = (
+  const avatar = !isHugeText && (
     <View style={styles.avatar}>
       <Icon name={email === undefined ? 'person-outline' : 'person'} color="accentColor" />
     </View>

@@ -17,6 +17,8 @@ export function SessionActions() {
     <>
       <RowGroup>
         <Row icon="log-out-outline" label={t('account.signOut')} onPress={signOut} />
+      </RowGroup>
+      <RowGroup>
         <Row
           icon="trash-outline"
           tone="destructive"

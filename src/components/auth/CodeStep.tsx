@@ -5,12 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useLayout } from '../../hooks/useLayout';
 import { useVerifyCode, type SentCode } from '../../hooks/useSignInRequests';
 import { hasErrorCode } from '../../services/api/apiError';
 import { CODE_LENGTH } from '../../services/auth/signInRules';
 import { spacing } from '../../theme';
 import { AppText, Button, InlineError } from '../common';
-import { SignInHeading } from './SignInHeading';
+import { StepTitle } from './StepTitle';
 import { ResendButton } from './ResendButton';
 import { CodeField } from './CodeField';
 
@@ -33,6 +34,7 @@ interface CodeStepProps {
 export function CodeStep({ sentCode, resending, onChangeEmail, onSignedIn }: CodeStepProps) {
   const { t } = useTranslation(['library', 'common']);
   const isOnline = useIsOnline();
+  const { isHugeText } = useLayout();
   const verification = useVerifyCode(sentCode.email);
   useAndroidBack(true, onChangeEmail);
   useAnnouncement(resending.isSuccess ? t('signIn.codeResent') : t('signIn.codeTitle'));
@@ -66,9 +68,9 @@ export function CodeStep({ sentCode, resending, onChangeEmail, onSignedIn }: Cod
 
   return (
     <>
-      <SignInHeading title={t('signIn.codeTitle')}>
-        <View style={styles.emailRow}>
-          <AppText color="secondaryText" style={styles.email}>
+      <StepTitle title={t('signIn.codeTitle')}>
+        <View style={!isHugeText && styles.emailRow}>
+          <AppText color="secondaryText" style={!isHugeText && styles.email}>
             {sentCode.email}
           </AppText>
           <Button
@@ -78,7 +80,7 @@ export function CodeStep({ sentCode, resending, onChangeEmail, onSignedIn }: Cod
             onPress={onChangeEmail}
           />
         </View>
-      </SignInHeading>
+      </StepTitle>
       <CodeField
         code={field.value}
         hint={resending.isSuccess ? t('signIn.codeResent') : t('signIn.codeHint')}
@@ -112,6 +114,6 @@ const styles = StyleSheet.create({
     marginVertical: -spacing.md,
     marginRight: -spacing.md,
   },
-  email: { flexShrink: 1, paddingVertical: spacing.md },
+  email: { flexShrink: 1, minWidth: 0, paddingVertical: spacing.md },
   buttons: { gap: spacing.xs },
 });

@@ -9,7 +9,7 @@ import { useSendCode, type SentCode } from '../../hooks/useSignInRequests';
 import { isValidEmail, normalizeEmail } from '../../services/auth/signInRules';
 import type { SignInReason } from '../../stores/signInPromptStore';
 import { AppText, Button, TextField } from '../common';
-import { SignInHeading } from './SignInHeading';
+import { StepTitle } from './StepTitle';
 
 interface EmailStepProps {
   reason: SignInReason;
@@ -42,9 +42,9 @@ export function EmailStep({ reason, initialEmail, onCodeSent }: EmailStepProps) 
 
   return (
     <>
-      <SignInHeading title={t('signIn.title')}>
+      <StepTitle title={t('signIn.title')}>
         <AppText color="secondaryText">{t(`signIn.reasons.${reason}`)}</AppText>
-      </SignInHeading>
+      </StepTitle>
       <TextField
         ref={inputRef}
         label={t('signIn.emailLabel')}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ExampleRoute } from '../../hooks/useExamples';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useLayout } from '../../hooks/useLayout';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { AppText, Chip, PressableScale } from '../common';
 import { NorthNeedle } from '../map/NorthNeedle';
@@ -19,12 +20,13 @@ interface ExampleCardProps {
 }
 
 export const ExampleCard = memo(function ExampleCard({ example, width, onOpen }: ExampleCardProps) {
-  const { t } = useTranslation(['library', 'common']);
+  const { t } = useTranslation(['common', 'map']);
   const styles = useStyles();
+  const { isWide } = useLayout();
   const { formatKm, formatSpokenKm } = useFormatters();
   const { name, town, motifId, distanceKm } = example;
   const motifName = t(`common:motifs.${motifId}`);
-  const label = [name, town, motifName, formatSpokenKm(distanceKm), t('examples.notTested')];
+  const label = [name, town, motifName, formatSpokenKm(distanceKm), t('map:route.notTested')];
   const drawingWidth = width - 2 * spacing.xs;
 
   return (
@@ -55,11 +57,11 @@ export const ExampleCard = memo(function ExampleCard({ example, width, onOpen }:
         <AppText variant="headline" numberOfLines={2}>
           {name}
         </AppText>
-        <View style={styles.facts}>
+        <View style={[styles.facts, !isWide && styles.factsRow]}>
           <AppText variant="detail" color="secondaryText">
             {`${motifName} · ${formatKm(distanceKm)}`}
           </AppText>
-          <Chip tone="caution" label={t('examples.notTested')} />
+          <Chip tone="caution" icon="footsteps-outline" label={t('map:route.notTested')} />
         </View>
       </View>
     </PressableScale>
@@ -81,12 +83,12 @@ const useStyles = createThemedStyles((colors) => ({
   },
   needle: { position: 'absolute', top: spacing.md, right: spacing.md },
   texts: { gap: spacing.xs, padding: spacing.md },
-  facts: {
+  facts: { gap: spacing.sm },
+  // Cards side by side keep the chip on its own line, so that they align.
+  factsRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
-    rowGap: spacing.xs,
   },
 }));

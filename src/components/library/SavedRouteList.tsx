@@ -7,11 +7,14 @@ import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSw
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { createSavedRouteView } from '../../services/routes/routeView';
-import type { SavedRoute } from '../../services/savedRoutes/savedRoute';
+import { MAX_ROUTE_COUNT, type SavedRoute } from '../../services/savedRoutes/savedRoute';
 import { sizes, spacing } from '../../theme';
 import { AppText, Button, Icon, MessageView } from '../common';
 import { DeleteRouteDialog } from './DeleteRouteDialog';
-import { SavedRouteRow } from './SavedRouteRow';
+import { SAVED_ROUTE_ROW_HEIGHT, SavedRouteRow } from './SavedRouteRow';
+
+/** The rows off screen render once, after the first frame, so scrolling itself renders nothing. */
+const DRAW_DISTANCE = MAX_ROUTE_COUNT * SAVED_ROUTE_ROW_HEIGHT;
 
 interface SavedRouteListProps {
   routes: SavedRoute[];
@@ -95,6 +98,7 @@ export function SavedRouteList({
               onSwipeOpen={closeOtherSwipeable}
             />
           )}
+          drawDistance={DRAW_DISTANCE}
           ListHeaderComponent={notices}
           ListFooterComponent={footer}
           refreshControl={<RefreshControl {...refreshProps} />}

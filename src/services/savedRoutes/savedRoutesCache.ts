@@ -55,7 +55,7 @@ export async function reloadCachedRoutes(userId: string): Promise<void> {
   queryClient.setQueryData(getQueryKey(userId), await fetchList(userId));
 }
 
-/** Applies a change that the server has confirmed. A list that never loaded stays unloaded. */
+/** Applies a change that the server has confirmed, without downloading the whole list again. */
 export async function updateCachedRoutes(
   userId: string,
   updateRoutes: (routes: SavedRoute[]) => SavedRoute[],
@@ -63,10 +63,9 @@ export async function updateCachedRoutes(
   const queryKey = getQueryKey(userId);
   // A list request that started before the change would undo it.
   await queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData<SavedRouteList>(
-    queryKey,
-    (list) => list && { routes: updateRoutes(list.routes), etag: null },
-  );
+  const list = getCachedList(userId);
+  if (list === undefined) invalidateCachedRoutes();
+  else queryClient.setQueryData(queryKey, { routes: updateRoutes(list.routes), etag: null });
 }
 
 export function invalidateCachedRoutes(): void {
