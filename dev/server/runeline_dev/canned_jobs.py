@@ -19,7 +19,7 @@ from runeline.matching.results import Alternative, Route, SearchResult
 from runeline.motifs.outlines import PRESET_OUTLINES, get_outline
 from runeline.search.job_store import Claim, update_jobs
 from runeline.search.models import Job
-from runeline.search.responses import build_finished_job
+from runeline.search.results import build_finished_job
 from runeline.search.schemas import SearchRequest, Start
 from runeline.search.submission import insert_job
 from runeline.search.views import build_job_response

@@ -7,8 +7,8 @@ from functools import partial
 from runeline.matching.search import SearchQuery, find_routes
 from runeline.motifs.outlines import get_outline
 from runeline.path_data.networks import load_network
-from runeline.search.job_store import Claim, finish_job
-from runeline.search.responses import build_finished_job
+from runeline.search.job_store import Claim
+from runeline.search.results import store_result
 from runeline.search.submission import compute_online_radius_m
 
 
@@ -24,5 +24,4 @@ def run_search(claim: Claim, check_cancelled: Callable[[], None]) -> None:
         max_radius_m=compute_online_radius_m(request) if claim.source == "online" else math.inf,
     )
     load_within_radius = partial(load_network, claim.source, lat, lon, mode=request.mode)
-    job = build_finished_job(claim, find_routes(query, load_within_radius, check_cancelled))
-    finish_job(claim, job.status, job.reason, job.model_dump_json(by_alias=True))
+    store_result(claim, find_routes(query, load_within_radius, check_cancelled))

@@ -21,7 +21,7 @@ class Deployment:
         self.api_url = api_url
         self.directory = directory
         self.log_path = directory / "workers.log"
-        self.environment = build_environment(settings) | {"GATE_DIRECTORY": str(directory)}
+        self.environment = build_environment(settings) | {"BLOCK_FILE_DIRECTORY": str(directory)}
         self.processes = []
         self.start_celery("runeline.workers.maintenance", "worker")
         self.start_celery("runeline.workers.maintenance", "beat")
@@ -40,7 +40,7 @@ class Deployment:
         return process
 
     def start_search_worker(self):
-        self.search_worker = self.start_celery("tests.processes.gated_worker", "worker")
+        self.search_worker = self.start_celery("tests.processes.blocking_worker", "worker")
 
     def close(self):
         for process in self.processes:
@@ -55,15 +55,15 @@ class Deployment:
         response.raise_for_status()
         return response.json()["id"]
 
-    def start_gated_search(self):
-        """Return the id of a job that the worker searches until open_gate is called."""
+    def start_blocked_search(self):
+        """Return the id of a job that the worker searches until unblock_search is called."""
         job_id = str(uuid.uuid4())
         (self.directory / job_id).touch()
         self.submit_search(job_id)
         wait_until(lambda: self.get_status(job_id) == "searching")
         return job_id
 
-    def open_gate(self, job_id):
+    def unblock_search(self, job_id):
         (self.directory / job_id).unlink()
 
     def get_status(self, job_id):

@@ -11,11 +11,11 @@ from tests.search.helpers import build_body, wait_until
 
 
 def test_job_finishes_after_worker_is_killed(deployment):
-    job_id = deployment.start_gated_search()
+    job_id = deployment.start_blocked_search()
 
     deployment.search_worker.kill()
     deployment.search_worker.wait()
-    deployment.open_gate(job_id)
+    deployment.unblock_search(job_id)
     deployment.start_search_worker()
     deployment.skip_heartbeat_timeout()
 
@@ -32,10 +32,10 @@ def test_job_finishes_after_its_message_is_lost(deployment):
 
 
 def test_job_finishes_after_database_was_down_when_its_result_was_ready(deployment, cluster):
-    job_id = deployment.start_gated_search()
+    job_id = deployment.start_blocked_search()
 
     cluster.stop()
-    deployment.open_gate(job_id)
+    deployment.unblock_search(job_id)
     wait_until(lambda: "the sweep will requeue" in deployment.log_path.read_text())
     cluster.start()
     deployment.skip_heartbeat_timeout()
@@ -68,7 +68,7 @@ def test_new_search_finishes_after_database_restart(deployment, cluster):
 
 
 def test_cancel_frees_worker_for_next_job(deployment):
-    blocking_job_id = deployment.start_gated_search()
+    blocking_job_id = deployment.start_blocked_search()
     job_id = deployment.submit_search()
 
     deployment.request("DELETE", f"/search/{blocking_job_id}")
@@ -77,13 +77,13 @@ def test_cancel_frees_worker_for_next_job(deployment):
 
 
 def test_terminated_worker_gives_its_job_back(deployment):
-    job_id = deployment.start_gated_search()
+    job_id = deployment.start_blocked_search()
 
     deployment.search_worker.terminate()
     deployment.search_worker.wait()
 
     assert deployment.get_status(job_id) == "queued"
-    deployment.open_gate(job_id)
+    deployment.unblock_search(job_id)
 
 
 def test_running_worker_reports_that_it_is_ready(deployment):

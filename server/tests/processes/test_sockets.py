@@ -39,12 +39,12 @@ def receive_status(socket):
 
 
 def test_result_from_worker_process_arrives_on_websocket(deployment, open_socket):
-    job_id = deployment.start_gated_search()
+    job_id = deployment.start_blocked_search()
     socket = wait_until(open_socket)
     socket.send(CONNECT_PREFIX + json.dumps({"jobId": job_id}))
     wait_until(lambda: receive_status(socket) == "searching")
 
-    deployment.open_gate(job_id)
+    deployment.unblock_search(job_id)
 
     assert wait_until(lambda: receive_status(socket) == "done")
 

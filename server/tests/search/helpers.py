@@ -8,9 +8,8 @@ from sqlalchemy import text, update
 from runeline.database import db
 from runeline.matching.results import Route, SearchResult
 from runeline.path_data.models import Region
-from runeline.search.job_store import finish_job
 from runeline.search.models import Job
-from runeline.search.responses import build_finished_job
+from runeline.search.results import store_result
 from runeline.search.runner import JobRunner
 
 PREPARED_START = {"lat": 47.070714, "lon": 15.439504}
@@ -69,11 +68,6 @@ def list_message_queues(app):
     query = text("SELECT name FROM kombu_message JOIN kombu_queue ON queue_id = kombu_queue.id")
     with app.app_context():
         return db.session.scalars(query).all()
-
-
-def store_result(claim, result):
-    job = build_finished_job(claim, result)
-    finish_job(claim, job.status, job.reason, job.model_dump_json(by_alias=True))
 
 
 def finish_with_route(claim, _check_cancelled=None):

@@ -4,7 +4,8 @@ import pytest
 
 from runeline.matching.results import Alternative, SearchResult
 from runeline.search.models import Job
-from tests.search.helpers import ROUTE, age_jobs, get_job, run_jobs, store_result, submit_search
+from runeline.search.results import store_result
+from tests.search.helpers import ROUTE, age_jobs, get_job, run_jobs, submit_search
 
 
 @pytest.mark.parametrize("method", ["GET", "DELETE"])

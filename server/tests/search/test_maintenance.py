@@ -18,7 +18,7 @@ from tests.search.helpers import (
 pytestmark = pytest.mark.usefixtures("app_context")
 
 
-def lose_worker(app):
+def simulate_dead_worker(app):
     """Claim the next job, let its heartbeat go stale and sweep."""
     claim = claim_next_job("search")
     age_jobs(app, Job.heartbeat_at, seconds=11)
@@ -29,7 +29,7 @@ def lose_worker(app):
 def test_sweep_requeues_job_with_stale_heartbeat(app, client):
     job_id = submit_search(client)
 
-    lose_worker(app)
+    simulate_dead_worker(app)
 
     assert get_job(client, job_id)["status"] == "queued"
 
@@ -37,8 +37,8 @@ def test_sweep_requeues_job_with_stale_heartbeat(app, client):
 def test_sweep_fails_job_that_lost_two_workers(app, client):
     job_id = submit_search(client)
 
-    lose_worker(app)
-    lose_worker(app)
+    simulate_dead_worker(app)
+    simulate_dead_worker(app)
 
     job = get_job(client, job_id)
     assert (job["status"], job["reason"]) == ("failed", "internal_error")
@@ -57,7 +57,7 @@ def test_sweep_leaves_job_with_renewed_heartbeat(app, client):
 
 def test_worker_cannot_finish_job_that_another_reclaimed(app, client):
     job_id = submit_search(client)
-    stale_claim = lose_worker(app)
+    stale_claim = simulate_dead_worker(app)
     claim_next_job("search")
 
     finish_with_route(stale_claim)

@@ -114,7 +114,7 @@ def print_addresses(
     print("\n".join([*lines, ""]))
 
 
-def run(arguments: argparse.Namespace, stack: ExitStack) -> None:
+def run_services(arguments: argparse.Namespace, stack: ExitStack) -> None:
     settings = load_settings(DevSettings)
     has_metro = not arguments.no_metro
     run_preflight_checks(settings, has_metro)
@@ -157,4 +157,4 @@ def main() -> None:
     for signal_number in STOP_SIGNALS:
         signal.signal(signal_number, handle_stop_signal)
     with suppress(KeyboardInterrupt), ExitStack() as stack:
-        run(arguments, stack)
+        run_services(arguments, stack)
