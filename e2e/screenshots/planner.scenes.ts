@@ -93,6 +93,7 @@ scene('results on real streets', async ({ page, t, capture }) => {
   await capture('results-end');
 
   await page.setViewportSize(TABLET_SIZE);
+  await expect(getSuggestionCards(page).first()).toBeInViewport({ ratio: 1 });
   await waitForMiniMaps(page);
   await capture('results-wide');
 });

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLayout } from '../../hooks/useLayout';
 import type { Alternative } from '../../services/search/searchJob';
-import { createThemedStyles, durationsMs, radii, spacing } from '../../theme';
-import { AppText, PressableScale } from '../common';
+import { durationsMs, spacing } from '../../theme';
+import { AppText } from '../common';
 import { MiniMap } from '../map/MiniMap';
+import { ResultCard } from './ResultCard';
 
 const MAX_CARD_WIDTH = 132;
 
@@ -18,7 +19,6 @@ interface AlternativeListProps {
 /** Routes that the search found at the same start for another shape or distance. */
 export function AlternativeList({ alternatives, onOpen }: AlternativeListProps) {
   const { t } = useTranslation(['planner', 'common']);
-  const styles = useStyles();
   const { formatKm, formatSpokenKm } = useFormatters();
   const { isLargeText } = useLayout();
 
@@ -32,12 +32,12 @@ export function AlternativeList({ alternatives, onOpen }: AlternativeListProps) 
           const { motifId, targetKm, suggestion } = alternative;
           const motifName = t(`common:motifs.${motifId}`);
           return (
-            <PressableScale
+            <ResultCard
               key={suggestion.id}
               testID="alternative-card"
               aria-label={`${motifName}, ${formatSpokenKm(targetKm)}`}
               onPress={() => onOpen(alternative)}
-              style={[styles.card, !isLargeText && styles.rowCard]}
+              style={!isLargeText && styles.rowCard}
             >
               <MiniMap
                 coordinates={suggestion.coordinates}
@@ -49,7 +49,7 @@ export function AlternativeList({ alternatives, onOpen }: AlternativeListProps) 
               <AppText variant="caption" align="center" style={styles.label}>
                 {`${motifName} · ${formatKm(targetKm)}`}
               </AppText>
-            </PressableScale>
+            </ResultCard>
           );
         })}
       </View>
@@ -57,18 +57,10 @@ export function AlternativeList({ alternatives, onOpen }: AlternativeListProps) 
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   container: { gap: spacing.sm, marginBottom: spacing.md },
   row: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm },
   column: { gap: spacing.sm },
-  card: {
-    overflow: 'hidden',
-    borderRadius: radii.card,
-    borderCurve: 'continuous',
-    borderWidth: 1,
-    borderColor: colors.separatorStroke,
-    backgroundColor: colors.cardFill,
-  },
   rowCard: { flex: 1, maxWidth: MAX_CARD_WIDTH },
   label: { paddingVertical: spacing.sm, paddingHorizontal: 2 },
-}));
+});

@@ -10,8 +10,7 @@ import { sizes, spacing, textStyles } from '../../theme';
 import { AppText, Button } from '../common';
 import { TracingMotif } from './TracingMotif';
 
-const SURFACE_SIZE = 280;
-const MAX_SURFACE_HEIGHT_RATIO = 0.335;
+const MAX_SURFACE_HEIGHT_RATIO = 0.38;
 
 interface SearchWaitingProps {
   points: readonly UnitPoint[];
@@ -22,7 +21,7 @@ interface SearchWaitingProps {
 
 export function SearchWaiting({ points, phase, isSlow, onCancel }: SearchWaitingProps) {
   const { t } = useTranslation(['planner', 'common']);
-  const { height } = useLayout();
+  const { width, height } = useLayout();
   const [isPromptDismissed, setIsPromptDismissed] = useState(false);
   const isOffline = phase === 'offline';
   const hasPrompt = isSlow && !isOffline && !isPromptDismissed;
@@ -35,14 +34,18 @@ export function SearchWaiting({ points, phase, isSlow, onCancel }: SearchWaiting
     <View style={styles.container}>
       <TracingMotif
         points={points}
-        size={Math.min(SURFACE_SIZE, height * MAX_SURFACE_HEIGHT_RATIO)}
+        size={Math.min(
+          sizes.messageMaxWidth,
+          width - 2 * spacing.lg,
+          height * MAX_SURFACE_HEIGHT_RATIO,
+        )}
         isPaused={isOffline}
       />
       <View style={[styles.stack, styles.messages]}>
         <AppText variant="headline" align="center" testID="search-status">
           {headline}
         </AppText>
-        <AppText variant="detail" color="secondaryText" align="center">
+        <AppText variant="detail" color="secondaryText" align="center" style={styles.note}>
           {hasPrompt ? status : note}
         </AppText>
       </View>
@@ -64,4 +67,5 @@ const styles = StyleSheet.create({
     minHeight: 2 * (textStyles.headline.lineHeight + textStyles.detail.lineHeight) + spacing.sm,
     justifyContent: 'center',
   },
+  note: { paddingHorizontal: spacing.xxl },
 });

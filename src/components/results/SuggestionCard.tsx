@@ -4,9 +4,10 @@ import { View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { Suggestion } from '../../services/search/searchJob';
 import type { SuggestionMark } from '../../services/search/suggestionMarks';
-import { createThemedStyles, fontFamilies, radii, spacing } from '../../theme';
-import { AppText, Chip, PressableScale, type IconName } from '../common';
+import { createThemedStyles, fontFamilies, spacing } from '../../theme';
+import { AppText, Chip, type IconName } from '../common';
 import { MiniMap } from '../map/MiniMap';
+import { ResultCard } from './ResultCard';
 
 const MARK_ICONS: Record<SuggestionMark, IconName> = {
   bestMatch: 'star',
@@ -50,11 +51,10 @@ export function SuggestionCard({
   const markLabels = marks.map((mark) => t(`card.marks.${mark}`));
 
   return (
-    <PressableScale
+    <ResultCard
       testID="suggestion-card"
       aria-label={[spokenSummary, startText, ...markLabels].join('. ')}
       onPress={onPress}
-      style={styles.card}
     >
       <MiniMap coordinates={coordinates} bearing={uprightBearing} traceDelayMs={traceDelayMs} />
       <View style={styles.body}>
@@ -88,20 +88,11 @@ export function SuggestionCard({
           </View>
         )}
       </View>
-    </PressableScale>
+    </ResultCard>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: {
-    flexGrow: 1,
-    overflow: 'hidden',
-    borderRadius: radii.card,
-    borderCurve: 'continuous',
-    borderWidth: 1,
-    borderColor: colors.separatorStroke,
-    backgroundColor: colors.cardFill,
-  },
   body: { gap: spacing.xs + 2, padding: spacing.md - 2 },
   score: { gap: spacing.xs },
   scoreLabel: { fontFamily: fontFamilies.semiBold },

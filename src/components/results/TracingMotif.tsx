@@ -18,7 +18,7 @@ import { MotifDrawing } from '../common';
 import { DrawingSurface } from '../shape/DrawingSurface';
 
 const STROKE_WIDTH = 6;
-const MOTIF_SCALE = 0.72;
+const MOTIF_SCALE = 0.65;
 const CYCLE_DURATION_MS = 2400;
 /** The line is complete at this point of a cycle, and then fades. */
 const TRACE_END = 0.8;
