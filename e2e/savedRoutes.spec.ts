@@ -22,7 +22,7 @@ import {
   submitName,
   swipeLeft,
 } from './support/library';
-import { openBestSuggestion } from './support/map';
+import { openBestSuggestion } from './support/routeDetail';
 import { openShapePicker } from './support/planner';
 import { expect, test as baseTest } from './support/test';
 

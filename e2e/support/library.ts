@@ -111,7 +111,6 @@ export function getRouteRow(page: Page, name: string): Locator {
   return page.getByRole('button').filter({ has: page.getByText(name, { exact: true }) });
 }
 
-/** Swipes with a finger: a mouse drag would end in a click on the row. */
 export async function swipeLeft(page: Page, row: Locator): Promise<void> {
   const { x, y, width, height } = await row.boundingBox();
   const session = await page.context().newCDPSession(page);

@@ -40,6 +40,11 @@ export const SavedRouteRow = memo(function SavedRouteRow({
   // The list recycles this component for other routes, which must not inherit an open action.
   useEffect(() => swipeableRef.current?.reset(), [id]);
 
+  function openRoute() {
+    // The touch that swipes a row is not a request to open its route.
+    if (!isSwiped) onOpen(savedRoute);
+  }
+
   function requestDeletion() {
     swipeableRef.current?.close();
     onDelete(savedRoute);
@@ -74,7 +79,7 @@ export const SavedRouteRow = memo(function SavedRouteRow({
       overshootFriction={8}
       renderRightActions={renderDeleteAction}
       onSwipeableOpenStartDrag={startSwipe}
-      onSwipeableClose={() => setSwipedRouteId(null)}
+      onSwipeableWillClose={() => setSwipedRouteId(null)}
       containerStyle={styles.swipeable}
     >
       <View style={styles.card}>
@@ -86,7 +91,7 @@ export const SavedRouteRow = memo(function SavedRouteRow({
           onAccessibilityAction={({ nativeEvent }) => {
             if (nativeEvent.actionName === 'delete') requestDeletion();
           }}
-          onPress={() => onOpen(savedRoute)}
+          onPress={openRoute}
           style={({ pressed }) => [styles.content, pressed && styles.pressedContent]}
         >
           <SavedRouteSummary savedRoute={savedRoute} />

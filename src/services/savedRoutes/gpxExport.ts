@@ -3,7 +3,7 @@ import type { AxiosResponse } from 'axios';
 import type { Coordinate } from '../../geometry/coordinates';
 import type { SharedFile } from '../../platform/adapters';
 import { hasErrorCode } from '../api/apiError';
-import { sendRawRequest } from '../api/rawRequest';
+import { sendRawRequest } from '../api/client';
 
 const GPX_MIME_TYPE = 'application/gpx+xml';
 /** The server derives a safe file name from the route's name, and encodes it as in RFC 8187. */

@@ -2,7 +2,7 @@ import { queryOptions, skipToken } from '@tanstack/react-query';
 import { HttpStatusCode } from 'axios';
 
 import { queryClient } from '../api/queryClient';
-import { sendRawRequest } from '../api/rawRequest';
+import { sendRawRequest } from '../api/client';
 import type { SavedRoute } from './savedRoute';
 
 const QUERY_KEY_ROOT = 'savedRoutes';
