@@ -5,7 +5,7 @@ const lightMapColors = {
   park: '#DCE7D0',
   water: '#C3DCE4',
   building: '#E5E1D6',
-  roadCasing: '#D3CEC1',
+  roadCasing: '#C5BEAC',
   trail: '#857D69',
   street: '#FFFFFF',
   mainRoad: '#FBF5E2',
