@@ -6,7 +6,7 @@ import type { TFunction } from 'i18next';
 import { getApiUrl, openApp, openTab, pressButton } from './app';
 
 export function createEmail(): string {
-  return `anna.${randomUUID().slice(0, 4)}@example.com`;
+  return `anna.${randomUUID().slice(0, 8)}@example.com`;
 }
 
 /** Calls the API as another device would, and returns the JSON reply, if any. */
