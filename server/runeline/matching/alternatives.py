@@ -15,7 +15,7 @@ MAX_ALTERNATIVE_COUNT = 3
 SIMPLE_MOTIF_IDS = ("lightning", "arrow", "fish", "heart", "bone")
 # A longer route has more streets to choose from; a shorter one may fit a small town.
 DISTANCE_RATIOS = (1.5, 0.6, 2.0, 3.0)
-WAVES = (Wave(100, (Round(6, 3), Round(2, 12))),)
+WAVES = (Wave((0.96, 1.04, 1.12), 100, (Round(6, 3), Round(2, 12))),)
 
 
 def list_alternative_queries(query: SearchQuery) -> list[SearchQuery]:
@@ -40,7 +40,7 @@ def find_alternatives(
     load_network: Callable[[float], PathNetwork],
     check_cancelled: Callable[[], None],
 ) -> list[Alternative]:
-    """Return up to MAX_ALTERNATIVE_COUNT routes, each for another motif than the one before."""
+    """Return up to MAX_ALTERNATIVE_COUNT routes, each for a different motif."""
     alternatives: list[Alternative] = []
     loaded_radius_m = query.radius_m
     network = load_network(loaded_radius_m)

@@ -4,7 +4,9 @@ import cmath
 import math
 from dataclasses import dataclass
 
-from runeline.arrays import FloatArray, PointArray
+import numpy as np
+
+from runeline.arrays import BoolArray, FloatArray, PointArray
 from runeline.matching.extent import MAX_START_DISTANCE_M
 from runeline.matching.graph import Graph, Walk
 from runeline.matching.kernels import compile_kernel, compute_dot, square_norm
@@ -21,18 +23,21 @@ MAX_RETRACE_FRACTION = 0.0175
 # Limits of a hit: a route that reads as the shape at a glance and is on distance.
 HIT_DISTORTION = 7.0
 HIT_DEVIATION_PCT = 4.8
+# Above this the likeness is marginal, and counts for more against comfort.
+GOOD_DISTORTION = 6.4
 
 SAMPLE_COUNT = 400
 # The two pavements of a narrow street count as the same line.
 SAME_LINE_DISTANCE_M = 12.0
 
 # Exchange rates into points of distortion.
+MARGINAL_DISTORTION_COST = 1.5
 SCORE_POINT_COST = 0.04
 DEVIATION_PCT_COST = 0.06
-OFF_TARGET_PCT_COST = 0.3
+OFF_TARGET_PCT_COST = 0.5
 TURNS_PER_KM_COST = 0.05
-RETRACE_PCT_COST = 0.2
-UNUSABLE_COST = 2.0
+CONTACT_PCT_COST = 0.2
+UNUSABLE_COST = 3.0
 
 
 @dataclass(frozen=True)
@@ -87,6 +92,7 @@ class Judge:
         deviation_pct = abs(length_m / self._target_m - 1) * 100
         cost = (
             similarity.distortion
+            + MARGINAL_DISTORTION_COST * max(0.0, similarity.distortion - GOOD_DISTORTION)
             + SCORE_POINT_COST * (100 - similarity.score)
             + DEVIATION_PCT_COST * deviation_pct
             + OFF_TARGET_PCT_COST * max(0.0, deviation_pct - HIT_DEVIATION_PCT)
@@ -97,13 +103,15 @@ class Judge:
             return None
 
         samples = resample_polyline(points, SAMPLE_COUNT, template.is_closed, 0.0)
-        retrace_fraction = measure_longest_retrace(samples, length_m)
+        is_retraced = mark_retraced_samples(samples, length_m)
+        retrace_fraction = count_longest_run(is_retraced) / SAMPLE_COUNT
+        contact_fraction = np.count_nonzero(is_retraced) / SAMPLE_COUNT
         start_distance_m = nearest_m if template.is_closed else abs(complex(points[0]))
         is_usable = (
             retrace_fraction <= max(MAX_RETRACE_FRACTION, template.retrace_fraction)
             and start_distance_m <= MAX_START_DISTANCE_M
         )
-        cost += RETRACE_PCT_COST * 100 * max(0.0, retrace_fraction - template.retrace_fraction)
+        cost += CONTACT_PCT_COST * 100 * max(0.0, contact_fraction - template.retrace_fraction)
         cost += 0.0 if is_usable else UNUSABLE_COST
         if not cost < max_cost:
             return None
@@ -120,13 +128,12 @@ class Judge:
         )
 
 
-def measure_longest_retrace(samples: PointArray, length_m: float) -> float:
-    """Return the longest stretch that runs along another part of the route, as a fraction."""
+def mark_retraced_samples(samples: PointArray, length_m: float) -> BoolArray:
+    """Mark where the route touches, crosses or runs along another part of itself."""
     spacing_m = length_m / len(samples)
     tolerance_m = max(SAME_LINE_DISTANCE_M, 0.6 * spacing_m)
     min_gap = math.ceil(3 * tolerance_m / spacing_m)
-    is_retraced = mark_close_samples(samples, samples, tolerance_m, min_gap)
-    return count_longest_run(is_retraced) / len(samples)
+    return mark_close_samples(samples, samples, tolerance_m, min_gap)
 
 
 @compile_kernel

@@ -13,7 +13,7 @@ DIRECTION_COUNT = 12
 MAX_COST = 255
 # Cost of a street at right angles to the direction, and of one a tenth of the drawing away.
 PERPENDICULAR_COST = 100.0
-TENTH_DISTANCE_COST = 250.0
+TENTH_DISTANCE_COST = 300.0
 
 
 class CostField(NamedTuple):

@@ -15,10 +15,12 @@ TURN_TOLERANCE_M = 8.0
 MIN_TURN_DEGREES = 45.0
 
 
-def describe_route(candidate: Candidate, streets: Graph, coordinates: FloatArray) -> Route:
-    """coordinates holds the longitude and latitude of each node of streets."""
+def describe_route(
+    candidate: Candidate, streets: Graph, coordinates: FloatArray, is_closed: bool
+) -> Route:
+    """Start a loop at its node nearest the pin. coordinates has [lon, lat] for each street node."""
     nodes, edges = candidate.walk.nodes, candidate.walk.edges[1:]
-    if nodes[0] == nodes[-1]:
+    if is_closed:
         start = np.abs(streets.points[nodes]).argmin()
         nodes = np.concatenate([nodes[start:-1], nodes[: start + 1]])
 
@@ -41,7 +43,9 @@ def describe_route(candidate: Candidate, streets: Graph, coordinates: FloatArray
 
 def count_turns(points: PointArray) -> int:
     line = shapely.linestrings(points.real, points.imag)
-    x, y = shapely.get_coordinates(shapely.simplify(line, TURN_TOLERANCE_M, False)).T
+    x, y = shapely.get_coordinates(
+        shapely.simplify(line, TURN_TOLERANCE_M, preserve_topology=False)
+    ).T
     vectors = np.diff(x + 1j * y)
     turn_degrees = np.abs(np.angle(vectors[1:] * vectors[:-1].conj(), deg=True))
     return int((turn_degrees >= MIN_TURN_DEGREES).sum())

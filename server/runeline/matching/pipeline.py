@@ -4,8 +4,10 @@ import math
 from collections.abc import Callable
 from dataclasses import dataclass
 
+import numpy as np
+
 from runeline.arrays import PointArray
-from runeline.matching.candidates import Candidate, Judge
+from runeline.matching.candidates import GOOD_DISTORTION, Candidate, Judge
 from runeline.matching.description import describe_route
 from runeline.matching.extent import TYPICAL_DETOUR_FACTOR, compute_search_radius_m, compute_size_m
 from runeline.matching.graph import build_graph
@@ -15,16 +17,16 @@ from runeline.matching.polylines import measure_length
 from runeline.matching.refinement import Refiner, Round
 from runeline.matching.results import Route
 from runeline.matching.selection import select_suggestions
-from runeline.matching.sketching import Sketcher
+from runeline.matching.sketching import sketch_placements
 from runeline.matching.template import CONTACT_WIDTH, build_template
 from runeline.matching.thinning import thin_graph
 from runeline.matching.tracing import Tracer
 
 # In units of its longer side. A longer outline is a scribble that no street network can draw.
 MAX_OUTLINE_LENGTH = 10.0
-CLUSTER_RADIUS = 1 / 60
+CLUSTER_RADIUS = 1 / 70
 # A junction and its crossings fit within this, however small the drawing.
-MIN_CLUSTER_RADIUS_M = 15.0
+MIN_CLUSTER_RADIUS_M = 14.0
 # The leaf's stem is a thin wedge, which one street, run out and back, draws best.
 CONTACT_WIDTHS = {"leaf": 0.085}
 
@@ -49,6 +51,8 @@ class SearchQuery:
 class Wave:
     """An amount of work, counted in steps and never in time, so that results are repeatable."""
 
+    # The sizes to try, relative to the one that typically gives the target distance.
+    size_ratios: tuple[float, ...]
     placement_count: int
     rounds: tuple[Round, ...]
 
@@ -59,7 +63,7 @@ def match_outline(
     waves: tuple[Wave, ...],
     check_cancelled: Callable[[], None],
 ) -> list[Route]:
-    """Return the suggestions by score. Each further wave runs only while there is no hit."""
+    """Return the suggestions by score. Waves run until one finds a good hit."""
     if measure_length(query.outline) > MAX_OUTLINE_LENGTH:
         return []
     target_m = 1000 * query.target_km
@@ -70,17 +74,22 @@ def match_outline(
     thinned = thin_graph(streets, cluster_radius_m, min_component_m=target_m / 2)
     if len(thinned.graph.targets) == 0:
         return []
-    placements = rank_placements(thinned.graph, template, size_m, check_cancelled)
 
     tracer = Tracer(streets, thinned, template)
-    sketcher = Sketcher(tracer, Judge(thinned.graph, template, target_m), template, placements)
+    sketch_judge = Judge(thinned.graph, template, target_m)
     refiner = Refiner(tracer, Judge(streets, template, target_m), target_m, check_cancelled)
     sketches: list[Candidate] = []
     candidates: list[Candidate] = []
     for wave in waves:
-        sketches += sketcher.sketch_placements(wave.placement_count, check_cancelled)
+        sizes_m = np.multiply(wave.size_ratios, size_m)
+        placements = rank_placements(thinned.graph, template, sizes_m, check_cancelled)
+        sketches += sketch_placements(
+            placements, wave.placement_count, tracer, sketch_judge, template, check_cancelled
+        )
         candidates += refiner.refine_sketches(sketches, wave.rounds)
-        if any(candidate.is_hit for candidate in candidates):
+        if any(item.is_hit and item.similarity.distortion < GOOD_DISTORTION for item in candidates):
             break
     chosen = select_suggestions(candidates)
-    return [describe_route(candidate, streets, network.coordinates) for candidate in chosen]
+    return [
+        describe_route(item, streets, network.coordinates, template.is_closed) for item in chosen
+    ]

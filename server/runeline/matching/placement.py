@@ -17,7 +17,6 @@ from runeline.matching.template import Template
 CostSums = NDArray[np.uint16]
 
 ROTATION_STEP_DEGREES = 5
-SIZE_RATIOS = (0.94, 1.0, 1.06)
 CELLS_PER_SIZE = 48
 MAX_CENTRE_RADIUS_CELLS = 96
 VECTOR_LENGTH = 64
@@ -43,12 +42,13 @@ class RankedPlacements(NamedTuple):
 
 
 def rank_placements(
-    graph: Graph, template: Template, size_m: float, check_cancelled: Callable[[], None]
+    graph: Graph, template: Template, sizes_m: FloatArray, check_cancelled: Callable[[], None]
 ) -> RankedPlacements:
     """Oriented chamfer matching: return the local minima of the outline's summed street cost."""
     stride = math.ceil(len(template.guide.points) / MAX_SAMPLE_COUNT)
     points, tangents = template.guide.points[::stride], template.guide.tangents[::stride]
-    reach_m = np.abs(points).max() * size_m * max(SIZE_RATIOS)
+    size_m = float(sizes_m.mean())
+    reach_m = np.abs(points).max() * sizes_m.max()
     centre_radius_m = MAX_START_DISTANCE_M + reach_m
     cell_m = max(size_m / CELLS_PER_SIZE, centre_radius_m / MAX_CENTRE_RADIUS_CELLS)
     radius = math.ceil(2 * centre_radius_m / cell_m / VECTOR_LENGTH - 1e-9) * VECTOR_LENGTH // 2
@@ -56,7 +56,7 @@ def rank_placements(
 
     rotation_count = round(360 / template.symmetry_order / ROTATION_STEP_DEGREES)
     angles = np.arange(rotation_count) * 2 * np.pi / template.symmetry_order / rotation_count
-    factors = np.outer(np.exp(1j * angles), np.multiply(SIZE_RATIOS, size_m))
+    factors = np.outer(np.exp(1j * angles), sizes_m)
     sums = np.full((rotation_count, 2 * radius + 1, 2 * radius + 1), 0xFFFF, np.uint16)
     size_indices = np.zeros(sums.shape, np.uint8)
     side = field.costs.shape[1]

@@ -1,5 +1,7 @@
 """What the router prefers. Whether a way is permitted at all is decided in path_data."""
 
+from collections.abc import Callable
+
 import numpy as np
 
 from runeline.matching.network import SegmentFlag
@@ -22,25 +24,30 @@ WAY_COSTS = np.array(
 
 # The router's weights where routes have about REFERENCE_DISTORTION.
 WEIGHTS = Weights(
-    route_miss=14.0,
-    outline_miss=14.0,
+    route_miss=15.0,
+    outline_miss=15.0,
     sideways=0.03,
     no_progress=0.04,
     turn=0.0005,
-    beam=0.02,
-    max_mean_cost=0.2,
+    beam=0.024,
+    max_mean_cost=0.25,
 )
 REFERENCE_DISTORTION = 6.0
 
 
 def create_weights(
-    expected_distortion: float, sideways_ratio: float = 1.0, no_progress_ratio: float = 1.0
+    expected_distortion: float, draw_ratio: Callable[[], float] = lambda: 1.0
 ) -> Weights:
-    """Return the weights, with a beam and a cost limit that widen where streets are sparse."""
+    """Return the weights, with a beam and a cost limit that widen where streets are sparse.
+
+    draw_ratio returns a factor for each of the four main weights, to vary the route.
+    """
     cost_ratio = max(0.3, (expected_distortion / REFERENCE_DISTORTION) ** 2)
     return WEIGHTS._replace(
-        sideways=WEIGHTS.sideways * sideways_ratio,
-        no_progress=WEIGHTS.no_progress * no_progress_ratio,
+        sideways=WEIGHTS.sideways * draw_ratio(),
+        no_progress=WEIGHTS.no_progress * draw_ratio(),
+        route_miss=WEIGHTS.route_miss * draw_ratio(),
+        outline_miss=WEIGHTS.outline_miss * draw_ratio(),
         beam=WEIGHTS.beam * cost_ratio,
         max_mean_cost=WEIGHTS.max_mean_cost * cost_ratio,
     )

@@ -16,9 +16,9 @@ from runeline.matching.tracing import LAP_START_COUNT, Tracer
 from runeline.matching.walks import list_sections, splice_section
 
 # Standard deviations of a step: offset as a fraction of the size, the others as logarithms.
-OFFSET_SPREAD = 0.025
-FACTOR_SPREAD = 0.025
-WEIGHT_SPREAD = 0.5
+OFFSET_SPREAD = 0.03
+FACTOR_SPREAD = 0.03
+WEIGHT_SPREAD = 0.8
 
 
 class Round(NamedTuple):
@@ -101,9 +101,7 @@ class Refiner:
         factor *= cmath.exp(complex(gauss(), gauss()) * FACTOR_SPREAD * spread)
         offset += factor * complex(gauss(), gauss()) * OFFSET_SPREAD * spread
         weights = create_weights(
-            parent.similarity.distortion,
-            sideways_ratio=lognormal(0, WEIGHT_SPREAD * spread),
-            no_progress_ratio=lognormal(0, WEIGHT_SPREAD * spread),
+            parent.similarity.distortion, lambda: lognormal(0, WEIGHT_SPREAD * spread)
         )
         lap_start = self._random.randrange(LAP_START_COUNT)
         walk = self._tracer.trace_streets(Placement(factor, offset), weights, lap_start)

@@ -15,8 +15,8 @@ from runeline.motifs.outlines import PRESET_OUTLINES
 __all__ = ["SearchQuery", "compile_kernels", "find_routes"]
 
 WAVES = (
-    Wave(300, (Round(30, 3), Round(10, 8), Round(3, 24))),
-    Wave(1000, (Round(60, 5), Round(15, 15), Round(5, 40))),
+    Wave((0.94, 1.0, 1.06, 1.12), 240, (Round(30, 2), Round(15, 8), Round(5, 32))),
+    Wave((0.88, 0.91, 0.97, 1.03, 1.09, 1.15), 500, (Round(40, 3), Round(20, 12), Round(6, 60))),
 )
 
 
@@ -44,4 +44,4 @@ def compile_kernels() -> None:
     coordinates = np.stack(np.divmod(nodes.ravel(), side), axis=-1) * block_m / METRES_PER_DEGREE
     network = PathNetwork(coordinates, segments, np.zeros(len(segments), np.uint8))
     query = SearchQuery(0.0, 0.0, "arrow", PRESET_OUTLINES["arrow"], 2.0)
-    match_outline(query, network, (Wave(20, (Round(3, 2), Round(2, 8))),), lambda: None)
+    match_outline(query, network, (Wave((1.0,), 20, (Round(3, 2), Round(2, 8))),), lambda: None)

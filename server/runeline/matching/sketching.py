@@ -16,38 +16,34 @@ NICHE_SHARES = {Niche.ANY: 0.6, Niche.NEAR: 0.2, Niche.UPRIGHT: 0.2}
 MAX_REFINEMENT_GAIN = 2.5
 
 
-class Sketcher:
-    """Works through the ranked placements; each call continues where the last one stopped."""
-
-    def __init__(
-        self, tracer: Tracer, judge: Judge, template: Template, placements: RankedPlacements
-    ) -> None:
-        self._tracer = tracer
-        self._judge = judge
-        self._placements = placements
-        self._is_unused = np.ones(len(placements.factors), np.bool_)
-        tilts = compute_tilt(np.angle(placements.factors), template)
-        self._niche_masks = {
-            Niche.ANY: self._is_unused.copy(),
-            Niche.NEAR: placements.start_distances_m <= NEAR_START_DISTANCE_M,
-            Niche.UPRIGHT: np.abs(tilts) <= UPRIGHT_TILT_DEGREES,
-        }
-
-    def sketch_placements(self, count: int, check_cancelled: Callable[[], None]) -> list[Candidate]:
-        factors, offsets, _ = self._placements
-        sketches = []
-        for niche, share in NICHE_SHARES.items():
-            indices = np.flatnonzero(self._niche_masks[niche] & self._is_unused)
-            indices = indices[: round(count * share)]
-            self._is_unused[indices] = False
-            # The better the niche's best sketch, the sooner the router gives up on the others.
-            best_distortion = MAX_DISTORTION
-            for index in indices.tolist():
-                check_cancelled()
-                placement = Placement(complex(factors[index]), complex(offsets[index]))
-                walk = self._tracer.trace_thinned(placement, create_weights(best_distortion), index)
-                sketch = walk and self._judge.judge_walk(walk)
-                if sketch and sketch.similarity.distortion < MAX_DISTORTION + MAX_REFINEMENT_GAIN:
-                    sketches.append(sketch)
-                    best_distortion = min(best_distortion, sketch.similarity.distortion)
-        return sketches
+def sketch_placements(
+    placements: RankedPlacements,
+    count: int,
+    tracer: Tracer,
+    judge: Judge,
+    template: Template,
+    check_cancelled: Callable[[], None],
+) -> list[Candidate]:
+    """Route count placements, the best of each niche, and return the promising results."""
+    factors, offsets, start_distances_m = placements
+    is_unused = np.ones(len(factors), np.bool_)
+    niche_masks = {
+        Niche.ANY: is_unused.copy(),
+        Niche.NEAR: start_distances_m <= NEAR_START_DISTANCE_M,
+        Niche.UPRIGHT: np.abs(compute_tilt(np.angle(factors), template)) <= UPRIGHT_TILT_DEGREES,
+    }
+    sketches = []
+    for niche, share in NICHE_SHARES.items():
+        indices = np.flatnonzero(niche_masks[niche] & is_unused)[: round(count * share)]
+        is_unused[indices] = False
+        # The better the niche's best sketch, the sooner the router gives up on the others.
+        best_distortion = MAX_DISTORTION
+        for index in indices.tolist():
+            check_cancelled()
+            placement = Placement(complex(factors[index]), complex(offsets[index]))
+            walk = tracer.trace_thinned(placement, create_weights(best_distortion), index)
+            sketch = walk and judge.judge_walk(walk)
+            if sketch and sketch.similarity.distortion < MAX_DISTORTION + MAX_REFINEMENT_GAIN:
+                sketches.append(sketch)
+                best_distortion = min(best_distortion, sketch.similarity.distortion)
+    return sketches

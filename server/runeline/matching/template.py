@@ -16,7 +16,7 @@ from runeline.matching.polylines import (
 
 # Lengths here are in units of the outline's longer side.
 SAMPLE_SPACING = 0.03
-CORNER_WEIGHT = 2.0
+CORNER_WEIGHT = 4.0
 # Two parts of a drawing that come this close are meant to meet.
 CONTACT_WIDTH = 0.025
 # A route loses each loop up to this length, unless the outline has a loop or a stem there.
