@@ -31,7 +31,8 @@ export function RouteDetailScreen({
 
   const defaultName = t('route.defaultName', {
     motif: t(`common:motifs.${route.motifId}`),
-    distance: formatKm(route.distanceKm),
+    // The name reaches the GPX file and its file name, where a plain space is expected.
+    distance: formatKm(route.distanceKm).replaceAll('\u00A0', ' '),
   });
   const name = savedRoute?.name ?? route.name ?? defaultName;
 

@@ -33,6 +33,8 @@ function exposeState(map: MapLibreMap): void {
     const { center, zoom, bearing } = getCamera(map);
     Object.assign(dataset, { state: 'idle', center: center.join(), zoom, bearing });
   });
+  // `idle` follows only a frame, and a failed tile requests none.
+  map.on('error', () => map.triggerRepaint());
 }
 
 async function addImages(map: MapLibreMap, images: MapViewProps['images']): Promise<void> {
