@@ -1,6 +1,7 @@
 """Starts the API, the workers, the stand-ins and Metro, and stops them all on Ctrl-C."""
 
 import argparse
+import json
 import math
 import os
 import signal
@@ -74,21 +75,28 @@ def seed_database(extract_directory: Path | None) -> None:
     seed_places()
 
 
-def is_server_ready(api_port: int) -> bool:
+def fetch_text(port: int, path: str) -> str:
+    """Return the reply of a local server, or an empty string when it does not answer yet."""
     with requests.Session() as session, suppress(requests.RequestException):
         # A proxy from the environment cannot reach this computer's loopback address.
         session.trust_env = False
-        response = session.get(f"http://127.0.0.1:{api_port}/health", timeout=2)
-        return bool(response.json().get("workerReady"))
-    return False
+        return session.get(f"http://127.0.0.1:{port}{path}", timeout=2).text
+    return ""
 
 
-def wait_until_ready(processes: ProcessGroup, api_port: int) -> None:
+def is_ready(settings: DevSettings, has_metro: bool) -> bool:
+    metro_ports = [settings.preview_port, settings.metro_port] if has_metro else []
+    health = json.loads(fetch_text(settings.api_port, "/health") or "{}")
+    is_worker_ready = bool(health.get("workerReady"))
+    return is_worker_ready and all(fetch_text(port, "/status") for port in metro_ports)
+
+
+def wait_until_ready(processes: ProcessGroup, settings: DevSettings, has_metro: bool) -> None:
     notice_time = time.monotonic() + SLOW_START_S
-    while not is_server_ready(api_port):
+    while not is_ready(settings, has_metro):
         processes.check_running()
         if time.monotonic() > notice_time:
-            print("Waiting for the search worker. On its first start it compiles the search…")
+            print("Still starting. The first start compiles the search, which can take a minute…")
             notice_time = math.inf
         time.sleep(POLL_INTERVAL_S)
 
@@ -145,7 +153,7 @@ def run_services(arguments: argparse.Namespace, stack: ExitStack) -> None:
         db.engine.dispose()
     services.start_api(processes, settings.api_port)
 
-    wait_until_ready(processes, settings.api_port)
+    wait_until_ready(processes, settings, has_metro)
     print_addresses(settings, lan_address, has_metro, has_demo_streets)
     while True:
         processes.check_running()
