@@ -2,6 +2,7 @@
 
 from alembic import context
 
+from runeline.command_errors import report_database_errors
 from runeline.database import Base, db
 
 
@@ -10,7 +11,7 @@ def include_name(name: str | None, object_type: str, _parent_names: object) -> b
     return not (object_type == "table" and str(name).startswith("kombu_"))
 
 
-with db.engine.connect() as connection:
+with report_database_errors(), db.engine.connect() as connection:
     context.configure(connection, target_metadata=Base.metadata, include_name=include_name)
     with context.begin_transaction():
         context.run_migrations()

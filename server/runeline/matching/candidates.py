@@ -10,6 +10,7 @@ from runeline.arrays import BoolArray, FloatArray, PointArray
 from runeline.matching.extent import MAX_START_DISTANCE_M
 from runeline.matching.graph import Graph, Walk
 from runeline.matching.kernels import compile_kernel, compute_dot, square_norm
+from runeline.matching.network import SegmentFlag
 from runeline.matching.polylines import count_longest_run, mark_close_samples, resample_polyline
 from runeline.matching.preferences import WAY_COSTS
 from runeline.matching.similarity import Similarity, SimilarityMeter
@@ -48,6 +49,8 @@ class Candidate:
     similarity: Similarity
     length_m: float
     deviation_pct: float
+    # The step of the walk at which the runner starts.
+    start_step: int
     start_distance_m: float
     # Compass bearing of the shape's up direction, from -180 to 180.
     tilt_degrees: float
@@ -88,7 +91,7 @@ class Judge:
         template = self._template
         points = self._graph.points[walk.nodes]
         similarity = self._meter.measure_route(points)
-        length_m, way_cost, turning, nearest_m = summarise_walk(self._graph, walk, WAY_COSTS)
+        length_m, way_cost, turning = summarise_walk(self._graph, walk, WAY_COSTS)
         deviation_pct = abs(length_m / self._target_m - 1) * 100
         cost = (
             similarity.distortion
@@ -106,7 +109,8 @@ class Judge:
         is_retraced = mark_retraced_samples(samples, length_m)
         retrace_fraction = count_longest_run(is_retraced) / SAMPLE_COUNT
         contact_fraction = np.count_nonzero(is_retraced) / SAMPLE_COUNT
-        start_distance_m = nearest_m if template.is_closed else abs(complex(points[0]))
+        start_step = find_start_step(self._graph, walk, template.is_closed)
+        start_distance_m = abs(complex(points[start_step]))
         is_usable = (
             retrace_fraction <= max(MAX_RETRACE_FRACTION, template.retrace_fraction)
             and start_distance_m <= MAX_START_DISTANCE_M
@@ -121,6 +125,7 @@ class Judge:
             similarity=similarity,
             length_m=length_m,
             deviation_pct=deviation_pct,
+            start_step=start_step,
             start_distance_m=start_distance_m,
             tilt_degrees=compute_tilt(cmath.phase(similarity.placement.factor), template),
             is_usable=is_usable,
@@ -136,22 +141,27 @@ def mark_retraced_samples(samples: PointArray, length_m: float) -> BoolArray:
     return mark_close_samples(samples, samples, tolerance_m, min_gap)
 
 
+def find_start_step(graph: Graph, walk: Walk, is_closed: bool) -> int:
+    """Return the step nearest the pin: any of a loop, or an end of an open walk."""
+    points = graph.points[walk.nodes]
+    if is_closed:
+        return int((points.real**2 + points.imag**2).argmin())
+    is_reversible = not (graph.flags[walk.edges[1:]] & SegmentFlag.ONE_WAY.value).any()
+    return len(points) - 1 if is_reversible and abs(points[-1]) < abs(points[0]) else 0
+
+
 @compile_kernel
-def summarise_walk(
-    graph: Graph, walk: Walk, way_costs: FloatArray
-) -> tuple[float, float, float, float]:
-    """Return length, way cost times length, turning in right angles, and distance to the start."""
+def summarise_walk(graph: Graph, walk: Walk, way_costs: FloatArray) -> tuple[float, float, float]:
+    """Return the length, the way cost times length, and the turning in right angles."""
     points, nodes = graph.points, walk.nodes
     length_m = way_cost = turning = 0.0
-    squared_nearest = square_norm(points[nodes[0]])
     heading = 0j
     for step in range(1, len(nodes)):
         vector = points[nodes[step]] - points[nodes[step - 1]]
         step_m = math.sqrt(square_norm(vector))
         length_m += step_m
         way_cost += step_m * way_costs[graph.flags[walk.edges[step]]]
-        squared_nearest = min(squared_nearest, square_norm(points[nodes[step]]))
         direction = vector * (1 / (step_m + 1e-9))
         turning += 1 - compute_dot(heading, direction)
         heading = direction
-    return length_m, way_cost, turning, math.sqrt(squared_nearest)
+    return length_m, way_cost, turning

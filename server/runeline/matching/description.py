@@ -18,14 +18,16 @@ MIN_TURN_DEGREES = 45.0
 def describe_route(
     candidate: Candidate, streets: Graph, coordinates: FloatArray, is_closed: bool
 ) -> Route:
-    """Start a loop at its node nearest the pin. coordinates has [lon, lat] for each street node."""
-    nodes, edges = candidate.walk.nodes, candidate.walk.edges[1:]
+    """coordinates holds [lon, lat] for each node of streets."""
+    nodes, edges, start = candidate.walk.nodes, candidate.walk.edges[1:], candidate.start_step
     if is_closed:
-        start = np.abs(streets.points[nodes]).argmin()
         nodes = np.concatenate([nodes[start:-1], nodes[: start + 1]])
+    elif start > 0:
+        nodes = nodes[::-1]
 
     def measure_flagged_m(flag: SegmentFlag) -> int:
-        return round(streets.lengths_m[edges][streets.flags[edges] & flag.value > 0].sum())
+        is_flagged = streets.flags[edges] & flag.value > 0
+        return round(float(streets.lengths_m[edges][is_flagged].sum()))
 
     return Route(
         coordinates=coordinates[nodes].round(COORDINATE_DECIMALS),

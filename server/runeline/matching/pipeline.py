@@ -13,17 +13,15 @@ from runeline.matching.extent import TYPICAL_DETOUR_FACTOR, compute_search_radiu
 from runeline.matching.graph import build_graph
 from runeline.matching.network import PathNetwork
 from runeline.matching.placement import rank_placements
-from runeline.matching.polylines import measure_length
 from runeline.matching.refinement import Refiner, Round
 from runeline.matching.results import Route
 from runeline.matching.selection import select_suggestions
 from runeline.matching.sketching import sketch_placements
-from runeline.matching.template import CONTACT_WIDTH, build_template
+from runeline.matching.template import CONTACT_WIDTH, build_template, is_scribble
 from runeline.matching.thinning import thin_graph
 from runeline.matching.tracing import Tracer
 
-# In units of its longer side. A longer outline is a scribble that no street network can draw.
-MAX_OUTLINE_LENGTH = 10.0
+# As a fraction of the drawing's longer side.
 CLUSTER_RADIUS = 1 / 70
 # A junction and its crossings fit within this, however small the drawing.
 MIN_CLUSTER_RADIUS_M = 14.0
@@ -64,7 +62,7 @@ def match_outline(
     check_cancelled: Callable[[], None],
 ) -> list[Route]:
     """Return the suggestions by score. Waves run until one finds a good hit."""
-    if measure_length(query.outline) > MAX_OUTLINE_LENGTH:
+    if is_scribble(query.outline):
         return []
     target_m = 1000 * query.target_km
     template = build_template(query.outline, CONTACT_WIDTHS.get(query.motif_id, CONTACT_WIDTH))

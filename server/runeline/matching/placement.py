@@ -56,7 +56,7 @@ def rank_placements(
 
     rotation_count = round(360 / template.symmetry_order / ROTATION_STEP_DEGREES)
     angles = np.arange(rotation_count) * 2 * np.pi / template.symmetry_order / rotation_count
-    factors = np.outer(np.exp(1j * angles), sizes_m)
+    factors = np.outer(np.exp(1j * angles), sizes_m).astype(np.complex128)
     sums = np.full((rotation_count, 2 * radius + 1, 2 * radius + 1), 0xFFFF, np.uint16)
     size_indices = np.zeros(sums.shape, np.uint8)
     side = field.costs.shape[1]
@@ -73,7 +73,7 @@ def rank_placements(
     rotations, rows, columns = np.unravel_index(minima, sums.shape)
     factors = factors[rotations, size_indices.ravel()[minima]]
     offsets = ((columns - radius) + 1j * (rows - radius)) * cell_m
-    start_points = np.ascontiguousarray(points if template.is_closed else points[:1])
+    start_points = np.ascontiguousarray(points if template.is_closed else points[[0, -1]])
     distances_m = measure_start_distances(start_points, factors, offsets)
     is_reachable = distances_m <= MAX_START_DISTANCE_M
     return RankedPlacements(factors[is_reachable], offsets[is_reachable], distances_m[is_reachable])

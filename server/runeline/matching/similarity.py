@@ -95,7 +95,11 @@ def find_best_pairing(samples: PointArray, points: PointArray) -> tuple[float, f
                 if total / count < best[0]:
                     start = shift * stride + phase
                     start = len(samples) - 1 - start if is_reversed else start
-                    best = (total / count, start / len(samples) if stride > 1 else 0.0, is_reversed)
+                    best = (
+                        float(total / count),
+                        start / len(samples) if stride > 1 else 0.0,
+                        is_reversed,
+                    )
     return best
 
 

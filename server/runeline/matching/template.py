@@ -6,6 +6,7 @@ from typing import NamedTuple, TypeVar
 import numpy as np
 
 from runeline.arrays import BoolArray, FloatArray, IndexArray, PointArray
+from runeline.matching.extent import is_closed_outline
 from runeline.matching.polylines import (
     compute_tangents,
     count_longest_run,
@@ -27,6 +28,9 @@ MAX_SKIPPED_LENGTH = 0.4
 MAX_CORNER_CHORD_RATIO = 0.8
 MAX_SYMMETRY_ORDER = 5
 SYMMETRY_TOLERANCE = 0.01
+# The leaf, the most intricate preset, is 4 long and turns through 6 full circles.
+MAX_OUTLINE_LENGTH = 10.0
+MAX_FULL_TURN_COUNT = 11
 
 Angle = TypeVar("Angle", float, FloatArray)
 
@@ -57,6 +61,14 @@ class Template:
     retrace_fraction: float
 
 
+def is_scribble(outline: PointArray) -> bool:
+    """Return whether outline is too long or too winding for streets to draw it recognisably."""
+    vectors = np.diff(outline)
+    vectors = vectors[vectors != 0]
+    full_turn_count = np.abs(np.angle(vectors[1:] / vectors[:-1])).sum() / (2 * np.pi)
+    return measure_length(outline) > MAX_OUTLINE_LENGTH or full_turn_count > MAX_FULL_TURN_COUNT
+
+
 def compute_tilt(angle: Angle, template: Template) -> Angle:
     """Convert an anticlockwise rotation in radians to the equivalent bearing nearest to north."""
     period = 360 / template.symmetry_order
@@ -64,7 +76,7 @@ def compute_tilt(angle: Angle, template: Template) -> Angle:
 
 
 def build_template(outline: PointArray, contact_width: float = CONTACT_WIDTH) -> Template:
-    is_closed = bool(abs(outline[0] - outline[-1]) < 1e-6)
+    is_closed = is_closed_outline(outline)
     length = measure_length(outline)
     count = round(length / SAMPLE_SPACING)
     spacing = length / (count if is_closed else count - 1)

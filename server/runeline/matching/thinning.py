@@ -46,12 +46,13 @@ def thin_graph(streets: Graph, radius_m: float, min_component_m: float) -> Thinn
 
     centre_nodes = np.flatnonzero(node_centres == np.arange(node_count)).astype(np.int32)
     centre_nodes = centre_nodes[np.argsort(streets.points.imag[centre_nodes])]
-    # Nodes without edges have the centre -1, and share one extra cluster.
+    # A node that no edge leaves can have the centre -1. Those share one extra cluster.
     clusters_by_centre = np.full(node_count + 1, len(centre_nodes), np.int32)
     clusters_by_centre[centre_nodes] = np.arange(len(centre_nodes))
     node_clusters = clusters_by_centre[node_centres]
 
-    links = np.flatnonzero(node_clusters[sources] != node_clusters[streets.targets])
+    is_link = node_clusters[sources] != node_clusters[streets.targets]
+    links = np.flatnonzero(is_link & (node_centres[streets.targets] >= 0))
     link_sources, link_targets = sources[links], streets.targets[links]
     graph = assemble_graph(
         streets.points[centre_nodes],
