@@ -11,9 +11,7 @@ async function relaunchInAirplaneMode(page) {
   await page.reload();
 }
 
-test('acceptance 11: airplane mode shows the offline banner and disables Find routes', async ({
-  page,
-}) => {
+test('airplane mode shows the offline banner and disables Find routes', async ({ page }) => {
   await openApp(page);
   await pinStart(page);
   await expect(page.getByRole('button', { name: 'Next' })).toBeEnabled();

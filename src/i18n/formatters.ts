@@ -13,9 +13,7 @@ import type { Language } from './languages';
 const DATE_LOCALES: Record<Language, Locale> = { en: enGB, de, es, it, fr };
 
 export interface Formatters {
-  /** At most one decimal: "5.2". */
-  formatNumber: (value: number) => string;
-  /** "5.2 km" */
+  /** At most one decimal: "5.2 km". */
   formatKm: (distanceKm: number) => string;
   /** "5.2 kilometres", for screen readers. */
   formatSpokenKm: (distanceKm: number) => string;
@@ -36,7 +34,6 @@ export function createFormatters(language: Language): Formatters {
   const formatKm = (distanceKm: number) => t('units.km', { value: formatNumber(distanceKm) });
 
   return {
-    formatNumber,
     formatKm,
     formatSpokenKm: (distanceKm) =>
       t('units.spokenKm', {

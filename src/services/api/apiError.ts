@@ -3,10 +3,10 @@ import { isAxiosError } from 'axios';
 import type { ApiErrorBody } from './types';
 
 /** The code of a request that received no response. */
-export const NETWORK_ERROR_CODE = 'network_error';
+const NETWORK_ERROR_CODE = 'network_error';
 
 /** The code of a failure without the API's error body, such as a proxy's error page. */
-export const UNEXPECTED_RESPONSE_CODE = 'unexpected_response';
+const UNEXPECTED_RESPONSE_CODE = 'unexpected_response';
 
 /** The only error type that `requestApi` throws for a failed request. */
 export class ApiError extends Error {
@@ -31,7 +31,7 @@ export function hasErrorCode(error: unknown, code: string): error is ApiError {
   return error instanceof ApiError && error.code === code;
 }
 
-export function isApiErrorBody(data: unknown): data is ApiErrorBody {
+function isApiErrorBody(data: unknown): data is ApiErrorBody {
   return typeof data === 'object' && data !== null && 'code' in data && 'message' in data;
 }
 
