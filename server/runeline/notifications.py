@@ -3,15 +3,15 @@
 import selectors
 
 import psycopg2
+from psycopg2.extensions import make_dsn
 
 from runeline.database import CONNECT_ARGUMENTS
 
 
 class Listener:
     def __init__(self, database_url: str, channel: str) -> None:
-        self.connection = psycopg2.connect(
-            database_url.replace("+psycopg2", "", 1), **CONNECT_ARGUMENTS
-        )
+        dsn = make_dsn(database_url.replace("+psycopg2", "", 1), **CONNECT_ARGUMENTS)
+        self.connection = psycopg2.connect(dsn)
         self.connection.autocommit = True
         with self.connection.cursor() as cursor:
             cursor.execute(f"LISTEN {channel}")

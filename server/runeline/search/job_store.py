@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
-from typing import cast
+from typing import Any, cast
 from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, Text, delete, func, select, update
@@ -18,8 +18,8 @@ HEARTBEAT_TIMEOUT = timedelta(seconds=10)
 JOB_RETENTION = timedelta(hours=24)
 
 RUNNING_STATUSES: dict[QueueName, Status] = {"download": "preparing", "search": "searching"}
-UNCLAIMED = {"claim_id": None, "heartbeat_at": None}
-FINAL = {**UNCLAIMED, "queue": None}
+UNCLAIMED: dict[str, Any] = {"claim_id": None, "heartbeat_at": None}
+FINAL: dict[str, Any] = {**UNCLAIMED, "queue": None}
 IS_ACTIVE = Job.status.in_(ACTIVE_STATUSES)
 IS_OVERDUE = Job.created_at < func.now() - JOB_TIMEOUT
 NOTIFICATION = func.pg_notify(JOB_CHANNEL, Job.id.cast(Text))
