@@ -6,6 +6,7 @@ from typing import Self
 from runeline.places.candidates import ROW_COUNT, Candidate, find_by_prefix
 from runeline.places.countries import list_country_keys
 from runeline.places.grid import Position, compute_distance_km
+from runeline.places.models import NameKind
 from runeline.places.normalization import build_key
 from runeline.places.ranking import score_match, score_nearness
 
@@ -30,7 +31,12 @@ def find_town(key: str, position: Position | None) -> Candidate | None:
     """Return the town that key most likely names."""
     if len(key) < MIN_TOWN_KEY_LENGTH:
         return None
-    towns = (town for town in find_by_prefix(key, position, ROW_COUNT) if town.country_code)
+    # A later word of a town's name is often its state, as in "Neumarkt in Steiermark".
+    towns = (
+        town
+        for town in find_by_prefix(key, position, ROW_COUNT)
+        if town.country_code and town.kind != NameKind.INNER_WORD
+    )
     return max(
         towns,
         key=lambda town: score_match(town, key) + score_nearness(town, position),

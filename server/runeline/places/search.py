@@ -25,9 +25,11 @@ ROW_COUNT_WITH_AREA = 300
 MAX_AREA_COUNT = 3
 MAX_TRAILING_AREA_WORD_COUNT = 2
 # More than an area is worth, so that a typo in the whole query is the likelier explanation.
-LOOSE_INTERPRETATION_PENALTY = 6.0
+LOOSE_MATCH_PENALTY = 6.0
 # A typo is considered unless a match is as good as the exact name of a distant town of 30,000.
 CONFIDENT_SCORE = 7.5
+# The score of the exact name of a town of 10,000 in the named area.
+CONCLUSIVE_SCORE = 12.0
 # Places of one name within this distance are the same place.
 DUPLICATE_DISTANCE_KM = 6
 
@@ -58,15 +60,8 @@ def match_typos(words: list[str], location: Location) -> list[Match]:
     ]
 
 
-def match_interpretation(
-    interpretation: Interpretation, position: Position | None, allows_typos: bool
-) -> list[Match]:
-    words, area_keys = interpretation
-    location = Location.resolve(area_keys, position)
-    matches = match_name(words, location)
-    if allows_typos and all(score < CONFIDENT_SCORE for score, _ in matches):
-        matches += match_typos(words, location)
-    return matches
+def has_score(matches: list[Match], min_score: float) -> bool:
+    return any(score >= min_score for score, _ in matches)
 
 
 def list_looser_interpretations(interpretation: Interpretation) -> list[Interpretation]:
@@ -80,17 +75,28 @@ def list_looser_interpretations(interpretation: Interpretation) -> list[Interpre
     return interpretations
 
 
+def match_loosely(interpretation: Interpretation, location: Location) -> list[Match]:
+    """Match a query that begins no name. Typos come last, since they cost the most to look up."""
+    matches: list[Match] = []
+    readings = []
+    for words, area_keys in list_looser_interpretations(interpretation):
+        readings.append((words, Location.resolve(area_keys, location.map_position)))
+        matches += match_name(*readings[-1])
+        if has_score(matches, CONCLUSIVE_SCORE):
+            return matches
+    if typo_matches := match_typos(interpretation.words, location):
+        return typo_matches + [(score - LOOSE_MATCH_PENALTY, place) for score, place in matches]
+    return matches + [match for reading in readings for match in match_typos(*reading)]
+
+
 def match_query(interpretation: Interpretation, position: Position | None) -> list[Match]:
-    matches = match_interpretation(interpretation, position, allows_typos=True)
-    keys = tuple(list_synonym_keys(interpretation.words))
-    if any(candidate.key.startswith(keys) for _, candidate in matches):
+    location = Location.resolve(interpretation.area_keys, position)
+    matches = match_name(interpretation.words, location)
+    if not matches:
+        return match_loosely(interpretation, location)
+    if has_score(matches, CONFIDENT_SCORE):
         return matches
-    for looser_interpretation in list_looser_interpretations(interpretation):
-        looser_matches = match_interpretation(looser_interpretation, position, not matches)
-        matches += [
-            (score - LOOSE_INTERPRETATION_PENALTY, candidate) for score, candidate in looser_matches
-        ]
-    return matches
+    return matches + match_typos(interpretation.words, location)
 
 
 def select_distinct(matches: list[Match], typed_name: str) -> list[Candidate]:

@@ -111,6 +111,12 @@ class TestWithTowns:
         assert search_places(client, query) == []
 
 
+def test_does_not_take_a_state_in_a_town_name_for_that_town(app_context, client, tmp_path):
+    villages = [format_town("Neumarkt in Steiermark", 47, 14), format_town("Hart bei Graz", 47, 14)]
+    store_towns(tmp_path, [format_town("Graz", 47.07, 15.45, 220_000), *villages])
+    assert search_names(client, "Graz, Steiermark")[0] == "Graz"
+
+
 @pytest.fixture
 def crowded_prefix(app_context, tmp_path):
     """More towns that begin with `sa` than one query scans, and two late in the alphabet."""
