@@ -85,6 +85,7 @@ function NativeMapView({
 export const nativeMap: MapAdapter = {
   MapView: NativeMapView,
 
+  // With `output: 'file'`, iOS writes each image to Documents, which is backed up and never cleared.
   createSnapshot: ({ mapStyle, camera, width, height }) =>
-    StaticMapImageManager.createImage({ ...camera, mapStyle, width, height, output: 'file' }),
+    StaticMapImageManager.createImage({ ...camera, mapStyle, width, height, output: 'base64' }),
 };
