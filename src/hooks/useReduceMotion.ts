@@ -7,6 +7,7 @@ export function useReduceMotion(): boolean {
   const [isEnabled, setIsEnabled] = useState(useReducedMotion());
 
   useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsEnabled);
     const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsEnabled);
     return () => subscription.remove();
   }, []);
