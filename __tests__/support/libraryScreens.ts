@@ -3,8 +3,11 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { closeSignInPrompt } from '../../src/stores/signInPromptStore';
 import { apiMock } from './apiMock';
+import { advanceTime } from './appDriver';
 import { renderApp } from './renderApp';
 import { ANNA } from './savedRoutes';
+
+export { advanceTime, getCurrentScreenName } from './appDriver';
 
 // Jest lays nothing out, and FlashList renders no rows without sizes.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
@@ -23,10 +26,6 @@ afterEach(() => {
   closeSignInPrompt();
   jest.useRealTimers();
 });
-
-export function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 async function renderAppAt(name: string, params: object, adapters: object) {
   const result = await renderApp({ adapters });
@@ -64,8 +63,4 @@ export async function completeSignIn(session = ANNA) {
   apiMock.onPost('/auth/verify').reply(200, session);
   await requestCode(session.email);
   await typeText('6-digit code', '123456');
-}
-
-export function getCurrentScreenName() {
-  return navigationRef.getCurrentRoute().name;
 }

@@ -7,6 +7,8 @@ import { apiMock } from './apiMock';
 import { renderApp } from './renderApp';
 import { createJob } from './searchJobs';
 
+export { advanceTime, getCurrentScreenName } from './appDriver';
+
 export const START = { lat: 47.07, lon: 15.44 };
 
 beforeEach(() => {
@@ -18,10 +20,6 @@ beforeEach(() => {
 
 export function pressButton(name: string | RegExp) {
   return fireEventAsync.press(screen.getByRole('button', { name }));
-}
-
-export function getRouteName() {
-  return navigationRef.getCurrentRoute()?.name;
 }
 
 export async function openShapePicker() {
@@ -47,9 +45,4 @@ export function createSubmittedJob(fields: Partial<SearchJob> = {}) {
 export function serveJob(fields: Partial<SearchJob>) {
   apiMock.onPost('/search').reply(() => [202, createSubmittedJob(fields)]);
   apiMock.onGet(/^\/search\//).reply(() => [200, createSubmittedJob(fields)]);
-}
-
-/** Needs Jest's fake timers. */
-export function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }

@@ -13,7 +13,7 @@ export function usePullToRefresh(refetch: () => Promise<unknown>): RefreshContro
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  async function refresh(): Promise<void> {
+  async function refreshList(): Promise<void> {
     setIsRefreshing(true);
     await refetch();
     setIsRefreshing(false);
@@ -22,7 +22,7 @@ export function usePullToRefresh(refetch: () => Promise<unknown>): RefreshContro
   return {
     // Offline, a query waits for the connection, and the spinner must not wait with it.
     refreshing: isRefreshing && isOnline,
-    onRefresh: refresh,
+    onRefresh: refreshList,
     tintColor: colors.secondaryText,
     colors: [colors.accentColor],
     progressBackgroundColor: colors.cardFill,

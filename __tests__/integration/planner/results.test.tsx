@@ -6,7 +6,7 @@ import type { SearchJob } from '../../../src/services/search/searchJob';
 import { apiMock } from '../../support/apiMock';
 import {
   advanceTime,
-  getRouteName,
+  getCurrentScreenName,
   getSubmittedRequests,
   openShapePicker,
   pressButton,
@@ -78,7 +78,7 @@ describe('waiting', () => {
     await pressButton(label);
     await advanceTime(10);
 
-    expect(getRouteName()).toBe('ShapePicker');
+    expect(getCurrentScreenName()).toBe('ShapePicker');
     expect(apiMock.history.delete).toHaveLength(1);
   });
 
@@ -160,7 +160,7 @@ describe('without a result', () => {
 
     await pressButton(label);
 
-    expect(getRouteName()).toBe(expectedRouteName);
+    expect(getCurrentScreenName()).toBe(expectedRouteName);
   });
 
   it('disables Try again offline', async () => {

@@ -6,7 +6,7 @@ import type { Point } from '../../../src/geometry/stroke/polyline';
 import { navigationRef } from '../../../src/navigation/navigationRef';
 import { useSearchDraftStore } from '../../../src/stores/searchDraftStore';
 import {
-  getRouteName,
+  getCurrentScreenName,
   getSubmittedRequests,
   openShapePicker,
   pressButton,
@@ -204,7 +204,7 @@ describe('draw', () => {
 
     await pressButton('Back');
 
-    expect(getRouteName()).toBe('ShapePicker');
+    expect(getCurrentScreenName()).toBe('ShapePicker');
   });
 
   it.each([
@@ -217,6 +217,6 @@ describe('draw', () => {
     await act(async () => navigationRef.goBack());
     await pressButton(label);
 
-    expect(getRouteName()).toBe(expectedRouteName);
+    expect(getCurrentScreenName()).toBe(expectedRouteName);
   });
 });

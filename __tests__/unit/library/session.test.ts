@@ -29,7 +29,7 @@ const UNAUTHORIZED = [401, createErrorBody('unauthorized')];
 
 let stopAuth;
 
-async function launch(adapterOverrides = createSignedInAdapters()) {
+async function launchApp(adapterOverrides = createSignedInAdapters()) {
   const adapters = createTestAdapters(adapterOverrides);
   const { ready, stop } = startAuth(adapters);
   stopAuth = stop;
@@ -71,12 +71,12 @@ afterEach(() => {
 
 describe('session storage', () => {
   test('restores the session of an earlier launch', async () => {
-    await launch();
+    await launchApp();
     expect(getSession()).toEqual(ANNA);
   });
 
   test('stores a new session with its format version', async () => {
-    const { secureStore } = await launch({});
+    const { secureStore } = await launchApp({});
     setSession(ANNA);
     await flushPromises();
     expect(JSON.parse(await secureStore.getItem(SESSION_KEY))).toEqual({
@@ -88,13 +88,13 @@ describe('session storage', () => {
   test.each(['{"version":', 'null', '{"version":99,"session":{}}'])(
     'starts as a guest if the stored item is %s',
     async (storedText) => {
-      await launch({ secureStore: createMemorySecureStore({ [SESSION_KEY]: storedText }) });
+      await launchApp({ secureStore: createMemorySecureStore({ [SESSION_KEY]: storedText }) });
       expect(getSession()).toBeNull();
     },
   );
 
   test('keeps the session in memory if it cannot be stored', async () => {
-    const { secureStore } = await launch({});
+    const { secureStore } = await launchApp({});
     secureStore.setItem.mockRejectedValue(new Error('Keychain unavailable'));
     setSession(ANNA);
     await flushPromises();
@@ -104,13 +104,13 @@ describe('session storage', () => {
 
 describe('bearer token', () => {
   test('accompanies a request for saved routes', async () => {
-    await launch();
+    await launchApp();
     await listRoutes();
     expect(getRequests('get', '/routes')[0].headers.Authorization).toBe('Bearer anna-access');
   });
 
   test('does not accompany a public request', async () => {
-    await launch();
+    await launchApp();
     await requestApi('get', '/health');
     expect(getRequests('get', '/health')[0].headers.Authorization).toBeUndefined();
   });
@@ -121,7 +121,7 @@ describe('token refresh', () => {
 
   test('concurrent 401s cause one refresh and all succeed', async () => {
     apiMock.onPost('/auth/refresh').reply(200, REFRESHED_ANNA);
-    await launch();
+    await launchApp();
     expect(await Promise.all([listRoutes(), listRoutes(), listRoutes()])).toEqual([[], [], []]);
     expect(getRequests('post', '/auth/refresh')).toHaveLength(1);
   });
@@ -131,7 +131,7 @@ describe('token refresh', () => {
     apiMock.onDelete('/routes/1').replyOnce(() => slowResponse.promise);
     apiMock.onDelete('/routes/1').reply(204);
     apiMock.onPost('/auth/refresh').reply(200, REFRESHED_ANNA);
-    await launch();
+    await launchApp();
     const slowRequest = requestApi('delete', '/routes/{id}', { path: { id: '1' } });
     await listRoutes();
     slowResponse.resolve(UNAUTHORIZED);
@@ -141,14 +141,14 @@ describe('token refresh', () => {
 
   test('stores the rotated refresh token', async () => {
     apiMock.onPost('/auth/refresh').reply(200, REFRESHED_ANNA);
-    const { secureStore } = await launch();
+    const { secureStore } = await launchApp();
     await listRoutes();
     expect(await secureStore.getItem(SESSION_KEY)).toContain('new-refresh');
   });
 
   test('a second 401 fails the request instead of looping', async () => {
     apiMock.onPost('/auth/refresh').reply(200, { ...ANNA });
-    await launch();
+    await launchApp();
     expect(await listRoutes()).toBe('unauthorized');
   });
 
@@ -159,7 +159,7 @@ describe('token refresh', () => {
     ["a captive portal's 401", (handler) => handler.reply(401, '<html>')],
   ])('%s during the refresh keeps the session', async (_description, mockFailure) => {
     mockFailure(apiMock.onPost('/auth/refresh'));
-    await launch();
+    await launchApp();
     await listRoutes();
     expect(getSession()).toEqual(ANNA);
   });
@@ -169,7 +169,7 @@ describe('token refresh', () => {
       signOut();
       return [200, REFRESHED_ANNA];
     });
-    await launch();
+    await launchApp();
     await listRoutes();
     expect(getSession()).toBeNull();
   });
@@ -188,7 +188,7 @@ describe('a refused refresh', () => {
   beforeEach(async () => {
     mockExpiredAccessToken();
     apiMock.onPost('/auth/refresh').reply(...UNAUTHORIZED);
-    await launch();
+    await launchApp();
     pendingRequest = listRoutes();
     await flushPromises();
   });
@@ -221,7 +221,7 @@ describe.each([
   beforeEach(async () => {
     mockRoutesServer(createSavedRoutes(2));
     apiMock.onDelete('/account').reply(204);
-    adapters = await launch();
+    adapters = await launchApp();
     await reloadCachedRoutes(ANNA.userId);
   });
 
@@ -255,7 +255,7 @@ describe.each([
 
 describe('sign-out', () => {
   test('ends the session on the server with the refresh token', async () => {
-    await launch();
+    await launchApp();
     signOut();
     await flushPromises();
     const [request] = getRequests('post', '/auth/logout');
@@ -264,7 +264,7 @@ describe('sign-out', () => {
 
   test('works without a connection', async () => {
     apiMock.onPost('/auth/logout').networkError();
-    await launch();
+    await launchApp();
     signOut();
     await flushPromises();
     expect(getSession()).toBeNull();
@@ -277,7 +277,7 @@ describe('the cached route list', () => {
     apiMock
       .onGet('/routes')
       .reply(({ headers }) => (headers['If-None-Match'] === '"v1"' ? [304] : [200, []]));
-    await launch();
+    await launchApp();
     await reloadCachedRoutes(ANNA.userId);
     await reloadCachedRoutes(ANNA.userId);
     expect(getCachedRoutes(ANNA.userId)).toHaveLength(2);
@@ -293,7 +293,7 @@ describe('a save whose reply was lost', () => {
       return [504, ''];
     });
     server = mockRoutesServer(createSavedRoutes(19));
-    await launch();
+    await launchApp();
     await saveRoute(EXAMPLE_VIEW, 'Sunday').catch(() => undefined);
     await reloadCachedRoutes(ANNA.userId);
   });

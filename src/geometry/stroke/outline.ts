@@ -15,9 +15,9 @@ import {
 import { reduceSamples } from './reduction';
 import { smoothSamples, straightenSides } from './smoothing';
 
-export const OUTLINE_POINT_COUNT = 64;
+const OUTLINE_POINT_COUNT = 64;
 /** A smaller drawing is mostly jitter. */
-export const MIN_EXTENT_PT = 48;
+const MIN_EXTENT_PT = 48;
 
 /** The sample spacing scales with the drawing, but not below the noise of a touch screen. */
 const STEPS_PER_EXTENT = 90;
@@ -70,8 +70,8 @@ export function isOutlineClosed(outline: readonly Point[]): boolean {
 
 /** Centres `outline` in the unit box, with the longer side 1 and the aspect ratio kept. */
 export function normalizeOutline(outline: readonly Point[]): UnitPoint[] {
-  const { centre, extent } = computeBoundingBox(outline);
+  const { center, extent } = computeBoundingBox(outline);
   const normalize = (offset: number): number =>
     Math.abs(Math.round((0.5 + offset / extent) * UNIT_PRECISION)) / UNIT_PRECISION;
-  return outline.map(([x, y]) => [normalize(x - centre[0]), normalize(y - centre[1])]);
+  return outline.map(([x, y]) => [normalize(x - center[0]), normalize(y - center[1])]);
 }

@@ -3,7 +3,7 @@
 export type Point = [x: number, y: number];
 
 export interface BoundingBox {
-  centre: Point;
+  center: Point;
   /** The length of the longer side. */
   extent: number;
 }
@@ -45,7 +45,7 @@ export function computeBoundingBox(points: readonly Point[]): BoundingBox {
     maxY = Math.max(maxY, y);
   }
   return {
-    centre: [(minX + maxX) / 2, (minY + maxY) / 2],
+    center: [(minX + maxX) / 2, (minY + maxY) / 2],
     extent: Math.max(0, maxX - minX, maxY - minY),
   };
 }

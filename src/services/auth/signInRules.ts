@@ -1,5 +1,5 @@
 export const CODE_LENGTH = 6;
-export const MAX_EMAIL_LENGTH = 254;
+const MAX_EMAIL_LENGTH = 254;
 
 /** Catches typing mistakes. The server applies the full address syntax. */
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;

@@ -39,11 +39,11 @@ export function startAuth(adapters: Adapters): { ready: Promise<void>; stop: () 
     stopObserving = observeSession(adapters);
   }
 
-  function stop(): void {
+  function stopAuth(): void {
     isStopped = true;
     stopObserving();
     removeInterceptors();
   }
 
-  return { ready: restoreSession(), stop };
+  return { ready: restoreSession(), stop: stopAuth };
 }

@@ -6,7 +6,7 @@ import { ApiError } from '../api/apiError';
 import { requestApi } from '../api/client';
 import { isJobActive, isJobAhead, type SearchJob, type SearchRequest } from './searchJob';
 
-export const POLL_INTERVAL_MS = 3000;
+const POLL_INTERVAL_MS = 3000;
 export const SLOW_SEARCH_MS = 180_000;
 export const SEARCH_TIMEOUT_MS = 300_000;
 const MAX_RETRY_COUNT = 2;
