@@ -4,7 +4,7 @@ from collections.abc import Callable
 from dataclasses import replace
 
 from runeline.matching.network import PathNetwork
-from runeline.matching.pipeline import SearchQuery, Wave, match_outline
+from runeline.matching.pipeline import SearchPass, SearchQuery, match_outline
 from runeline.matching.refinement import Round
 from runeline.matching.results import Alternative
 from runeline.motifs.outlines import PRESET_OUTLINES
@@ -15,7 +15,7 @@ MAX_ALTERNATIVE_COUNT = 3
 SIMPLE_MOTIF_IDS = ("lightning", "arrow", "fish", "heart", "bone")
 # A longer route has more streets to choose from; a shorter one may fit a small town.
 DISTANCE_RATIOS = (1.5, 0.6, 2.0, 3.0)
-WAVES = (Wave((0.96, 1.04, 1.12), 100, (Round(6, 3), Round(2, 12))),)
+PASSES = (SearchPass((0.96, 1.04, 1.12), 100, (Round(6, 3), Round(2, 12))),)
 
 
 def list_alternative_queries(query: SearchQuery) -> list[SearchQuery]:
@@ -51,7 +51,7 @@ def find_alternatives(
         if other.radius_m > loaded_radius_m:
             loaded_radius_m = other.radius_m
             network = load_network(loaded_radius_m)
-        if routes := match_outline(other, network, WAVES, check_cancelled):
+        if routes := match_outline(other, network, PASSES, check_cancelled):
             alternatives.append(Alternative(other.motif_id, other.target_km, routes[0]))
         if len(alternatives) == MAX_ALTERNATIVE_COUNT:
             break

@@ -1,4 +1,4 @@
-"""Judges a walk: its likeness, its distance, and how pleasant it is to run."""
+"""Evaluates a walk: its likeness, its distance, and how pleasant it is to run."""
 
 import cmath
 import math
@@ -19,6 +19,7 @@ from runeline.matching.template import Template, compute_tilt
 # Limits of any suggestion.
 MIN_SCORE = 55
 MAX_DISTORTION = 7.8
+MAX_WORST_DISTORTION = 8.2
 MAX_DEVIATION_PCT = 14.5
 MAX_RETRACE_FRACTION = 0.0175
 # Limits of a hit: a route that reads as the shape at a glance and is on distance.
@@ -31,7 +32,7 @@ SAMPLE_COUNT = 400
 # The two pavements of a narrow street count as the same line.
 SAME_LINE_DISTANCE_M = 12.0
 
-# Exchange rates into points of distortion.
+# Weights, in points of distortion.
 MARGINAL_DISTORTION_COST = 1.5
 SCORE_POINT_COST = 0.04
 DEVIATION_PCT_COST = 0.06
@@ -77,8 +78,8 @@ class Candidate:
         )
 
 
-class Judge:
-    """Judges walks on one graph against one outline and target distance."""
+class Evaluator:
+    """Evaluates walks on one graph against one outline and target distance."""
 
     def __init__(self, graph: Graph, template: Template, target_m: float) -> None:
         self._graph = graph
@@ -86,7 +87,7 @@ class Judge:
         self._target_m = target_m
         self._meter = SimilarityMeter(template)
 
-    def judge_walk(self, walk: Walk, max_cost: float = math.inf) -> Candidate | None:
+    def evaluate_walk(self, walk: Walk, max_cost: float = math.inf) -> Candidate | None:
         """Return the candidate, or None as soon as its cost is known to reach max_cost."""
         template = self._template
         points = self._graph.points[walk.nodes]
@@ -131,6 +132,13 @@ class Judge:
             is_usable=is_usable,
             cost=cost,
         )
+
+    def is_recognisable(self, candidate: Candidate) -> bool:
+        """Check the distortion more thoroughly than evaluate_walk does, if it is marginal."""
+        if candidate.similarity.distortion <= HIT_DISTORTION:
+            return True
+        points = self._graph.points[candidate.walk.nodes]
+        return self._meter.measure_worst_distortion(points) <= MAX_WORST_DISTORTION
 
 
 def mark_retraced_samples(samples: PointArray, length_m: float) -> BoolArray:

@@ -4,6 +4,7 @@ import math
 from typing import NamedTuple
 
 import numpy as np
+from numpy.typing import NDArray
 
 from runeline.arrays import ByteArray
 from runeline.matching.graph import Graph
@@ -44,7 +45,7 @@ def build_cost_field(graph: Graph, radius_m: float, cell_m: float, size_m: float
 
 
 @compile_kernel
-def rasterise_streets(graph: Graph, side: int, cell_m: float) -> np.typing.NDArray[np.uint16]:
+def rasterise_streets(graph: Graph, side: int, cell_m: float) -> NDArray[np.uint16]:
     """Return, for each cell, one bit for each direction in which a street crosses it."""
     points, first_edges, targets, _, _ = graph
     masks = np.zeros((side, side), np.uint16)
@@ -56,7 +57,7 @@ def rasterise_streets(graph: Graph, side: int, cell_m: float) -> np.typing.NDArr
             start = points[node] / cell_m + middle
             vector = (points[targets[edge]] - points[node]) / cell_m
             angle = math.atan2(vector.imag, vector.real)
-            bit = 1 << round(angle / math.pi * DIRECTION_COUNT) % DIRECTION_COUNT
+            bit = 1 << (round(angle / math.pi * DIRECTION_COUNT) % DIRECTION_COUNT)
             step_count = int(1.5 * abs(vector)) + 1
             for step in range(step_count):
                 point = start + vector * ((step + 0.5) / step_count)

@@ -34,7 +34,7 @@ def describe_route(
         distance_km=round(candidate.length_m / 1000, 3),
         deviation_pct=round(candidate.deviation_pct, 2),
         score=round(candidate.similarity.score),
-        upright_bearing=round(candidate.tilt_degrees, 1) % 360,
+        upright_bearing=round(candidate.tilt_degrees % 360, 1) % 360,
         start_distance_m=round(candidate.start_distance_m),
         turn_count=count_turns(streets.points[nodes]),
         steps_m=measure_flagged_m(SegmentFlag.STEPS),

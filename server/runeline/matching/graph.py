@@ -78,18 +78,18 @@ def remove_dead_ends(
     """Clear is_usable for each undirected segment that only leads to a dead end."""
     degrees = np.zeros(node_count, np.int32)
     # The exclusive or of a node's segments is its last segment once its degree is 1.
-    segment_sums = np.zeros(node_count, np.int64)
+    segment_xors = np.zeros(node_count, np.int64)
     for segment in range(len(is_usable)):
         if is_usable[segment]:
             for node in (first_nodes[segment], second_nodes[segment]):
                 degrees[node] += 1
-                segment_sums[node] ^= segment
+                segment_xors[node] ^= segment
     for leaf in range(node_count):
         node = leaf
         while degrees[node] == 1:
-            segment = segment_sums[node]
+            segment = segment_xors[node]
             is_usable[segment] = False
             degrees[node] = 0
             node = first_nodes[segment] + second_nodes[segment] - node
             degrees[node] -= 1
-            segment_sums[node] ^= segment
+            segment_xors[node] ^= segment

@@ -1,7 +1,7 @@
 """The Numba settings of every compiled function, and two vector operations that they share.
 
-Numba invalidates its cache file by file, so a kernel calls no kernel of another module except
-the two below. Python code joins the stages.
+Numba invalidates its cache file by file, so a kernel uses no constant or kernel of another
+module, except the two below. Python code joins the stages.
 """
 
 from collections.abc import Callable

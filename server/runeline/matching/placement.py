@@ -20,7 +20,7 @@ ROTATION_STEP_DEGREES = 5
 CELLS_PER_SIZE = 48
 MAX_CENTRE_RADIUS_CELLS = 96
 VECTOR_LENGTH = 64
-# 255 samples of the highest cost still fit the 16-bit sums.
+# The sums have 16 bits, so this must stay below 257.
 MAX_SAMPLE_COUNT = 72
 MAX_MEAN_COST = 130
 MAX_PLACEMENT_COUNT = 20_000
@@ -73,7 +73,7 @@ def rank_placements(
     rotations, rows, columns = np.unravel_index(minima, sums.shape)
     factors = factors[rotations, size_indices.ravel()[minima]]
     offsets = ((columns - radius) + 1j * (rows - radius)) * cell_m
-    start_points = np.ascontiguousarray(points if template.is_closed else points[[0, -1]])
+    start_points = np.ascontiguousarray(points if template.is_closed else template.outline[[0, -1]])
     distances_m = measure_start_distances(start_points, factors, offsets)
     is_reachable = distances_m <= MAX_START_DISTANCE_M
     return RankedPlacements(factors[is_reachable], offsets[is_reachable], distances_m[is_reachable])

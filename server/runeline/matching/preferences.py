@@ -36,18 +36,18 @@ REFERENCE_DISTORTION = 6.0
 
 
 def create_weights(
-    expected_distortion: float, draw_ratio: Callable[[], float] = lambda: 1.0
+    expected_distortion: float, sample_ratio: Callable[[], float] = lambda: 1.0
 ) -> Weights:
     """Return the weights, with a beam and a cost limit that widen where streets are sparse.
 
-    draw_ratio returns a factor for each of the four main weights, to vary the route.
+    sample_ratio returns a factor for each of the four main weights, to vary the route.
     """
     cost_ratio = max(0.3, (expected_distortion / REFERENCE_DISTORTION) ** 2)
     return WEIGHTS._replace(
-        sideways=WEIGHTS.sideways * draw_ratio(),
-        no_progress=WEIGHTS.no_progress * draw_ratio(),
-        route_miss=WEIGHTS.route_miss * draw_ratio(),
-        outline_miss=WEIGHTS.outline_miss * draw_ratio(),
+        sideways=WEIGHTS.sideways * sample_ratio(),
+        no_progress=WEIGHTS.no_progress * sample_ratio(),
+        route_miss=WEIGHTS.route_miss * sample_ratio(),
+        outline_miss=WEIGHTS.outline_miss * sample_ratio(),
         beam=WEIGHTS.beam * cost_ratio,
         max_mean_cost=WEIGHTS.max_mean_cost * cost_ratio,
     )

@@ -10,12 +10,13 @@ import math
 from typing import Any, NamedTuple, TypeAlias
 
 import numpy as np
+from numpy.typing import NDArray
 
 from runeline.arrays import BoolArray, FloatArray, IndexArray, PointArray
 from runeline.matching.graph import Graph, Walk
 from runeline.matching.kernels import compile_kernel, compute_dot, square_norm
 from runeline.matching.placement import Placement
-from runeline.matching.template import MAX_SMALL_LOOP_LENGTH, Guide
+from runeline.matching.template import Guide
 
 MAX_DEVIATION = 0.18
 # Beyond this distance a miss costs its fourth power, which limits the worst deviation.
@@ -26,6 +27,7 @@ MAX_LABEL_COUNT = 1 << 16
 
 LINK_FIELDS = ("node", "edge", "index", "parent", "next_of_index", "previous_of_node")
 LABEL_TYPE = np.dtype([("cost", np.float64), *((name, np.int32) for name in LINK_FIELDS)])
+# Numba reads record fields as attributes, which NumPy's types cannot express.
 Labels: TypeAlias = "np.ndarray[Any, Any]"
 
 
@@ -38,7 +40,7 @@ class Weights(NamedTuple):
     no_progress: float
     # For each right angle.
     turn: float
-    # How much dearer than the cheapest at its index a label may be.
+    # How much more costly than the cheapest at its index a label may be.
     beam: float
     # The cost for each unit of outline at which the search gives up.
     max_mean_cost: float
@@ -72,25 +74,25 @@ def follow_guide(
     combination of segment flags.
     """
     points, first_edges, targets, lengths_m, flags = graph
-    guide_points, tangents, point_weights, is_looped, skip_counts, spacing = guide
+    guide_points, tangents, point_weights, is_looped, skip_counts, spacing, loop_gap = guide
     labels, latest_labels = workspace
     last_index = len(guide_points) - 1
     inverse_factor = 1 / placement.factor
     inverse_size = abs(inverse_factor)
     miss_weights = point_weights * spacing * weights.outline_miss
-    loop_gap = int(MAX_SMALL_LOOP_LENGTH / spacing)
 
+    # A label is dropped above the limit of its index, which falls as cheaper labels get that far.
     limits = (np.arange(last_index + 1) * spacing + COST_ALLOWANCE_LENGTH) * weights.max_mean_cost
     # Each index has a queue of labels, which begins with an empty label in the slot of that index.
     tails = np.arange(last_index + 1)
     for index in range(last_index + 1):
         append_label(labels, tails, index, np.inf, -1, -1, index, -1, -1)
-    count = last_index + 1
+    label_count = last_index + 1
     for node in start_nodes:
         miss = compute_miss((points[node] - placement.offset) * inverse_factor - guide_points[0])
-        append_label(labels, tails, count, miss * miss_weights[0], node, -1, 0, -1, -1)
-        latest_labels[node] = count
-        count += 1
+        append_label(labels, tails, label_count, miss * miss_weights[0], node, -1, 0, -1, -1)
+        latest_labels[node] = label_count
+        label_count += 1
 
     for index in range(last_index):
         slot = index
@@ -130,18 +132,28 @@ def follow_guide(
                         + weights.no_progress * (length - along.real / 2)
                     )
                     is_close = square_norm(gap) < MAX_DEVIATION**2
-                    if is_close and cost <= limits[end_index] and count < len(labels):
+                    if is_close and cost <= limits[end_index] and label_count < len(labels):
                         latest = latest_labels[target]
-                        latest = latest if latest < count and labels[latest].node == target else -1
+                        latest = (
+                            latest if latest < label_count and labels[latest].node == target else -1
+                        )
                         is_behind = compute_dot(gap, tangents[end_index]) < -spacing
                         if admit_label(
                             labels, latest, slot, end_index, cost, is_behind, is_looped, loop_gap
                         ):
                             append_label(
-                                labels, tails, count, cost, target, edge, end_index, slot, latest
+                                labels,
+                                tails,
+                                label_count,
+                                cost,
+                                target,
+                                edge,
+                                end_index,
+                                slot,
+                                latest,
                             )
-                            latest_labels[target] = count
-                            count += 1
+                            latest_labels[target] = label_count
+                            label_count += 1
                             for passed in range(index + 1, end_index + 1):
                                 limits[passed] = min(limits[passed], cost + weights.beam)
                     end_index = find_match(guide_points, end, end_index + 1, stop_index, False)
@@ -201,7 +213,7 @@ def admit_label(
     is_looped: BoolArray,
     loop_gap: int,
 ) -> bool:
-    """Compare a new label with the others of its node, from latest back, and retire a dearer one.
+    """Compare a new label with the others of its node, from latest back, and retire a costlier one.
 
     It is refused if an equal label is cheaper, if it only falls back to a node that was already
     reached, or if it closes a spur or a small loop that the outline does not have.
@@ -226,7 +238,7 @@ def admit_label(
 @compile_kernel
 def append_label(
     labels: Labels,
-    tails: np.ndarray[Any, Any],
+    tails: NDArray[np.intp],
     slot: int,
     cost: float,
     node: int,
@@ -249,11 +261,11 @@ def trace_back(labels: Labels, last_index: int) -> Walk:
     while slot >= 0:
         best_slot = slot if labels[slot].cost < labels[best_slot].cost else best_slot
         slot = labels[slot].next_of_index
-    count, slot = 0, best_slot
+    step_count, slot = 0, best_slot
     while slot > last_index:
-        count, slot = count + 1, labels[slot].parent
-    nodes, edges = np.empty(count, np.int32), np.empty(count, np.int32)
+        step_count, slot = step_count + 1, labels[slot].parent
+    nodes, edges = np.empty(step_count, np.int32), np.empty(step_count, np.int32)
     slot = best_slot
-    for step in range(count - 1, -1, -1):
+    for step in range(step_count - 1, -1, -1):
         nodes[step], edges[step], slot = labels[slot].node, labels[slot].edge, labels[slot].parent
     return Walk(nodes, edges)

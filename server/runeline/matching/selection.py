@@ -1,9 +1,10 @@
 """Chooses candidates that are good and that differ in ways that matter."""
 
-from collections.abc import Iterable
+from collections.abc import Callable, Iterable
 from enum import Enum, auto
+from functools import partial
 
-from runeline.matching.candidates import SAMPLE_COUNT, Candidate
+from runeline.matching.candidates import SAMPLE_COUNT, Candidate, Evaluator
 from runeline.matching.polylines import mark_close_samples
 
 MAX_SUGGESTION_COUNT = 6
@@ -16,7 +17,7 @@ OVERLAP_DISTANCE_M = 20.0
 MAX_DUPLICATE_OFFSET = 0.5
 
 
-class Niche(Enum):
+class Category(Enum):
     """Kinds of route that each keep a share of the search effort and of the suggestions."""
 
     ANY = auto()
@@ -24,10 +25,10 @@ class Niche(Enum):
     UPRIGHT = auto()
 
 
-def is_in_niche(candidate: Candidate, niche: Niche) -> bool:
-    if niche is Niche.NEAR:
+def is_in_category(candidate: Candidate, category: Category) -> bool:
+    if category is Category.NEAR:
         return candidate.start_distance_m <= NEAR_START_DISTANCE_M
-    if niche is Niche.UPRIGHT:
+    if category is Category.UPRIGHT:
         return abs(candidate.tilt_degrees) <= UPRIGHT_TILT_DEGREES
     return True
 
@@ -48,34 +49,43 @@ def measure_overlap(candidate: Candidate, other: Candidate) -> float:
 
 
 def add_distinct(
-    chosen: list[Candidate], ranked: Iterable[Candidate], niche: Niche, count: int
+    chosen: list[Candidate],
+    ranked: Iterable[Candidate],
+    category: Category,
+    count: int,
+    is_acceptable: Callable[[Candidate], bool] = lambda _: True,
 ) -> list[Candidate]:
-    """Append up to count candidates of niche that duplicate none of chosen, and return them."""
+    """Append up to count candidates of category that duplicate none of chosen, and return them.
+
+    is_acceptable is checked last, so it may be slow.
+    """
     first_index = len(chosen)
     for candidate in ranked:
         if len(chosen) - first_index >= count:
             break
-        if is_in_niche(candidate, niche) and not any(
-            is_duplicate(candidate, other) for other in reversed(chosen)
+        if (
+            is_in_category(candidate, category)
+            and not any(is_duplicate(candidate, other) for other in reversed(chosen))
+            and is_acceptable(candidate)
         ):
             chosen.append(candidate)
     return chosen[first_index:]
 
 
-def select_suggestions(candidates: list[Candidate]) -> list[Candidate]:
+def select_suggestions(candidates: list[Candidate], evaluator: Evaluator) -> list[Candidate]:
     """Return the best route, a near and an upright one, and the next best, sorted by score."""
     valid = (candidate for candidate in candidates if candidate.is_valid)
     ranked = sorted(valid, key=lambda candidate: (not candidate.is_hit, candidate.cost))
-    if not ranked:
+    chosen: list[Candidate] = []
+    add_routes = partial(add_distinct, chosen, is_acceptable=evaluator.is_recognisable)
+    if not add_routes(ranked, Category.ANY, 1):
         return []
     # The score ignores distance and distortion, so a lesser route that outscores the best would
-    # lead the list. Only a hit may, and only to fill a niche.
-    best = ranked[0]
-    followers = [item for item in ranked if item.similarity.score <= best.similarity.score]
-    chosen = [best]
-    for niche in (Niche.NEAR, Niche.UPRIGHT):
-        for pool in (followers, (item for item in ranked if item.is_hit)):
-            if not any(is_in_niche(candidate, niche) for candidate in chosen):
-                add_distinct(chosen, pool, niche, 1)
-    add_distinct(chosen, followers, Niche.ANY, MAX_SUGGESTION_COUNT - len(chosen))
+    # lead the list. Only a hit may, and only to fill a category.
+    lower_scored = [item for item in ranked if item.similarity.score <= chosen[0].similarity.score]
+    for category in (Category.NEAR, Category.UPRIGHT):
+        for pool in (lower_scored, (item for item in ranked if item.is_hit)):
+            if not any(is_in_category(candidate, category) for candidate in chosen):
+                add_routes(pool, category, 1)
+    add_routes(lower_scored, Category.ANY, MAX_SUGGESTION_COUNT - len(chosen))
     return sorted(chosen, key=lambda candidate: -candidate.similarity.score)

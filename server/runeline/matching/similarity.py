@@ -43,19 +43,33 @@ class SimilarityMeter:
         self._tangents = compute_tangents(self._points, is_closed)
 
     def measure_route(self, route: PointArray) -> Similarity:
-        is_closed = self._is_closed
-        sample_count = SCORE_START_COUNT if is_closed else SCORE_POINT_COUNT
-        mean_distance, start_fraction, is_reversed = find_best_pairing(
-            resample_polyline(route, sample_count, is_closed, 0.0), self._score_points
-        )
-        samples = resample_polyline(route, ALIGNMENT_POINT_COUNT, is_closed, start_fraction)
-        if is_reversed:
-            samples = samples[::-1].copy()
-        distortion, factor, offset = measure_distortion(
-            samples, compute_tangents(samples, is_closed), self._points, self._tangents, is_closed
-        )
+        mean_distance, start_fraction, is_reversed = self._pair_route(route)
+        distortion, factor, offset = self._align_route(route, start_fraction, is_reversed)
         score = min(100.0, max(0.0, 100 * (1 - mean_distance / ZERO_SCORE_DISTANCE)))
         return Similarity(score, distortion, Placement(factor, offset))
+
+    def measure_worst_distortion(self, route: PointArray) -> float:
+        """Return the highest distortion over several starts: a spike can hide between samples."""
+        _, start_fraction, is_reversed = self._pair_route(route)
+        shifts = np.linspace(-1, 1, 9) / ALIGNMENT_POINT_COUNT if self._is_closed else [0.0]
+        return max(
+            self._align_route(route, (start_fraction + shift) % 1, is_reversed)[0]
+            for shift in shifts
+        )
+
+    def _pair_route(self, route: PointArray) -> tuple[float, float, bool]:
+        sample_count = SCORE_START_COUNT if self._is_closed else SCORE_POINT_COUNT
+        samples = resample_polyline(route, sample_count, self._is_closed, 0.0)
+        return find_best_pairing(samples, self._score_points)
+
+    def _align_route(
+        self, route: PointArray, start_fraction: float, is_reversed: bool
+    ) -> tuple[float, complex, complex]:
+        samples = resample_polyline(route, ALIGNMENT_POINT_COUNT, self._is_closed, start_fraction)
+        if is_reversed:
+            samples = samples[::-1].copy()
+        tangents = compute_tangents(samples, self._is_closed)
+        return measure_distortion(samples, tangents, self._points, self._tangents, self._is_closed)
 
 
 @compile_kernel

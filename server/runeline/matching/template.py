@@ -20,7 +20,7 @@ SAMPLE_SPACING = 0.03
 CORNER_WEIGHT = 4.0
 # Two parts of a drawing that come this close are meant to meet.
 CONTACT_WIDTH = 0.025
-# A route loses each loop up to this length, unless the outline has a loop or a stem there.
+# A route may have no loop up to this length, unless the outline has a loop or a stem there.
 MAX_SMALL_LOOP_LENGTH = 0.5
 MIN_DRAWN_LOOP_LENGTH = 0.24
 MAX_SKIPPED_LENGTH = 0.4
@@ -47,6 +47,8 @@ class Guide(NamedTuple):
     # How many points ahead of each a route can rejoin the outline by cutting a corner.
     skip_counts: IndexArray
     spacing: float
+    # MAX_SMALL_LOOP_LENGTH in points.
+    loop_gap: int
 
 
 @dataclass(frozen=True)
@@ -96,7 +98,13 @@ def build_template(outline: PointArray, contact_width: float = CONTACT_WIDTH) ->
         outline=outline,
         is_closed=is_closed,
         guide=Guide(
-            points, tangents, 1 + CORNER_WEIGHT * sharpness, is_looped, skip_counts, spacing
+            points=points,
+            tangents=tangents,
+            weights=1 + CORNER_WEIGHT * sharpness,
+            is_looped=is_looped,
+            skip_counts=skip_counts,
+            spacing=spacing,
+            loop_gap=int(MAX_SMALL_LOOP_LENGTH / spacing),
         ),
         symmetry_order=find_symmetry_order(outline, is_closed),
         retrace_fraction=retrace_count / count if retrace_count >= min_loop_count else 0.0,

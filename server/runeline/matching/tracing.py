@@ -96,13 +96,12 @@ def build_lap_guides(template: Template) -> list[Guide]:
         first_index = lap_start * count // LAP_START_COUNT
         order = (first_index + np.arange(math.ceil(count * (1 + LAP_OVERLAP)))) % count
         guides.append(
-            Guide(
-                guide.points[order],
-                guide.tangents[order],
-                guide.weights[order],
-                guide.is_looped[order],
-                guide.skip_counts[order],
-                guide.spacing,
+            guide._replace(
+                points=guide.points[order],
+                tangents=guide.tangents[order],
+                weights=guide.weights[order],
+                is_looped=guide.is_looped[order],
+                skip_counts=guide.skip_counts[order],
             )
         )
     return guides

@@ -32,17 +32,19 @@ def extract_lap(walk: Walk) -> Walk:
 
 
 @compile_kernel
-def list_sections(walk: Walk, donor: Walk, node_count: int) -> list[Walk]:
-    """Return each part of donor that leaves walk, up to the node where it next rejoins."""
+def list_sections(walk: Walk, variant: Walk, node_count: int) -> list[Walk]:
+    """Return each part of variant that leaves walk, up to the node where it next rejoins."""
     is_on_walk = np.zeros(node_count, np.bool_)
     for node in walk.nodes:
         is_on_walk[node] = True
     sections = []
     first = -1
-    for step, node in enumerate(donor.nodes):
+    for step, node in enumerate(variant.nodes):
         if is_on_walk[node]:
             if 0 <= first < step - 1:
-                sections.append(Walk(donor.nodes[first : step + 1], donor.edges[first : step + 1]))
+                sections.append(
+                    Walk(variant.nodes[first : step + 1], variant.edges[first : step + 1])
+                )
             first = step
     return sections
 
