@@ -27,19 +27,13 @@ const ARROW_OFFSET = 26;
 const ARROW_BASE_ZOOM = 9;
 const ARROW_STEP_ZOOMS = [10, 11, 12, 13, 14, 15, 16, 17, 18];
 
-function createLineOverlay(coordinates: Coordinate[], scheme: ColorScheme): MapOverlay {
-  const colors = mapColors[scheme];
+function createLineOverlay(coordinates: Coordinate[], colors: MapColors): MapOverlay {
   const source = 'route';
   const line = {
     type: 'line',
     source,
     layout: { 'line-cap': 'round', 'line-join': 'round' },
   } as const;
-  const glowLayer: OverlayLayer = {
-    ...line,
-    id: 'route-glow',
-    paint: { 'line-color': colors.route, 'line-opacity': 0.2, 'line-width': 16, 'line-blur': 8 },
-  };
   const casingWidth = interpolateByZoom(ROUTE_WIDTHS, CASING_WIDTH);
   return {
     id: source,
@@ -50,7 +44,6 @@ function createLineOverlay(coordinates: Coordinate[], scheme: ColorScheme): MapO
         id: 'route-casing',
         paint: { 'line-color': colors.casing, 'line-width': casingWidth },
       },
-      ...(scheme === 'dark' ? [glowLayer] : []),
       {
         ...line,
         id: 'route-line',
@@ -198,7 +191,7 @@ export function createRouteOverlays(
   const colors = mapColors[scheme];
   const coordinates = unwrapCoordinates(routeCoordinates);
   return [
-    createLineOverlay(coordinates, scheme),
+    createLineOverlay(coordinates, colors),
     createChevronOverlay(coordinates),
     ...(fonts ? [createKilometerOverlay(coordinates, colors, fonts)] : []),
     createFinishOverlay(coordinates),
