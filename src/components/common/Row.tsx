@@ -1,4 +1,4 @@
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { createThemedStyles, sizes, spacing, type ColorToken } from '../../theme';
 import { AppText } from './AppText';
