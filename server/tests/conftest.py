@@ -4,30 +4,28 @@ import uuid
 
 import flask_migrate
 import pytest
-from sqlalchemy import create_engine, make_url, text
+from sqlalchemy import make_url
 
 from runeline.app import create_app, create_command_app
 from runeline.config import CommandSettings, Settings
 from runeline.database import Base, db
+from runeline_dev.launcher.preflight import create_database
+from runeline_dev.overpass_stand_in import run_overpass_stand_in
 from tests.auth.helpers import create_tokens
+from tests.helpers import drop_database
 from tests.saved_routes.helpers import create_account_client
 
 
 @pytest.fixture(scope="session")
 def database_url():
-    server_url = make_url(CommandSettings().database_url)
-    name = f"runeline_test_{uuid.uuid4().hex}"
-    engine = create_engine(server_url.set(database="postgres"), isolation_level="AUTOCOMMIT")
-    with engine.connect() as connection:
-        connection.execute(text(f"CREATE DATABASE {name}"))
-    url = server_url.set(database=name).render_as_string(hide_password=False)
-    with create_command_app(url).app_context():
+    url = make_url(CommandSettings().database_url).set(database=f"runeline_test_{uuid.uuid4().hex}")
+    create_database(url)
+    url_text = url.render_as_string(hide_password=False)
+    with create_command_app(url_text).app_context():
         flask_migrate.upgrade()
         db.engine.dispose()
-    yield url
-    with engine.connect() as connection:
-        connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
-    engine.dispose()
+    yield url_text
+    drop_database(url)
 
 
 @pytest.fixture
@@ -68,6 +66,13 @@ def app(settings):
 def app_context(app):
     with app.app_context():
         yield
+
+
+@pytest.fixture
+def overpass():
+    """A running Overpass stand-in. setting_overrides points the application to it."""
+    with run_overpass_stand_in() as stand_in:
+        yield stand_in
 
 
 @pytest.fixture

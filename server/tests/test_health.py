@@ -6,7 +6,7 @@ from sqlalchemy import update
 
 from runeline.search.models import SearchWorker
 from runeline.search.worker_registry import register_worker
-from tests.search.helpers import execute_statement
+from tests.helpers import execute_statement
 
 pytestmark = pytest.mark.usefixtures("app_context")
 

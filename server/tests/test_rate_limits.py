@@ -11,7 +11,8 @@ from runeline.rate_limits import (
     limit_requests,
     limiter,
 )
-from tests.search.helpers import build_body, execute_statement
+from tests.helpers import execute_statement
+from tests.search.helpers import build_body
 
 BEHIND_ONE_PROXY = pytest.mark.parametrize("setting_overrides", [{"trusted_proxy_count": 1}])
 LIMITS_DISABLED = pytest.mark.parametrize("setting_overrides", [{"rate_limit_enabled": False}])

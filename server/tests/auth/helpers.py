@@ -1,20 +1,18 @@
 """Requests and database queries that the account tests share."""
 
 import re
-import time
 from concurrent.futures import ThreadPoolExecutor
-from threading import Barrier
 
-from sqlalchemy import func, select, text
+from sqlalchemy import text
 
 from runeline.auth.sessions import create_session
 from runeline.auth.tokens import create_session_body
 from runeline.auth.users import get_or_create_user
 from runeline.database import db
+from tests.helpers import wait_until
 
 EMAIL = "anna@example.com"
 OTHER_EMAIL = "ben@example.com"
-LOCK_WAIT_TIMEOUT_S = 10
 
 
 def get_error(response):
@@ -58,35 +56,15 @@ def create_tokens(app, email=EMAIL):
     return body.model_dump(mode="json", by_alias=True)
 
 
-def count_rows(app, model):
-    with app.app_context():
-        return db.session.scalar(select(func.count()).select_from(model))
-
-
-def run_concurrently(function, count):
-    """Return function(index) for count threads that start at the same moment."""
-    barrier = Barrier(count)
-
-    def run_after_barrier(index):
-        barrier.wait()
-        return function(index)
-
-    with ThreadPoolExecutor(count) as executor:
-        return list(executor.map(run_after_barrier, range(count)))
-
-
 def commit_while_blocking(send_request):
     """Commit the open transaction once send_request waits for its lock. Return the response."""
     query = text(
         "SELECT count(*) FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
     )
-    deadline = time.monotonic() + LOCK_WAIT_TIMEOUT_S
     with ThreadPoolExecutor(1) as executor:
         future = executor.submit(send_request)
         try:
-            while not db.session.scalar(query):
-                assert time.monotonic() < deadline, "the request did not wait for a lock"
-                time.sleep(0.01)
+            wait_until(lambda: db.session.scalar(query))
         finally:
             db.session.commit()
         return future.result()

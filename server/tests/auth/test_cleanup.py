@@ -5,7 +5,8 @@ import pytest
 from runeline.auth.cleanup import delete_expired_auth_rows
 from runeline.auth.models import SignInState, UserSession
 from runeline.database import db
-from tests.auth.helpers import count_rows, sign_in
+from tests.auth.helpers import sign_in
+from tests.helpers import count_rows
 
 
 @pytest.mark.parametrize(

@@ -11,11 +11,11 @@ from tests.auth.helpers import (
     OTHER_EMAIL,
     build_headers,
     commit_while_blocking,
-    count_rows,
     create_tokens,
     get_error,
     sign_in,
 )
+from tests.helpers import count_rows
 from tests.saved_routes.helpers import build_route, create_account_client, save_route
 
 

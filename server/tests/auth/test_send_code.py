@@ -10,15 +10,14 @@ from runeline.database import db
 from tests.auth.helpers import (
     EMAIL,
     OTHER_EMAIL,
-    count_rows,
     get_error,
     read_code,
     receive_code,
     request_code,
-    run_concurrently,
     sign_in,
     verify_code,
 )
+from tests.helpers import count_rows, run_concurrently
 
 
 @pytest.mark.parametrize(

@@ -3,7 +3,8 @@ from datetime import timedelta
 import jwt
 import pytest
 
-from tests.auth.helpers import build_headers, create_tokens, get_error, run_concurrently
+from tests.auth.helpers import build_headers, create_tokens, get_error
+from tests.helpers import run_concurrently
 
 UNAUTHORIZED = (401, "unauthorized")
 

@@ -10,10 +10,10 @@ from tests.auth.helpers import (
     get_error,
     receive_code,
     request_code,
-    run_concurrently,
     sign_in,
     verify_code,
 )
+from tests.helpers import run_concurrently
 
 
 @pytest.fixture

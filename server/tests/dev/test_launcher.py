@@ -11,7 +11,7 @@ from runeline_dev.dev_settings import DevSettings
 from runeline_dev.launcher import preflight
 from runeline_dev.launcher.process_group import ProcessGroup
 from runeline_dev.launcher.services import build_server_environment
-from tests.search.helpers import wait_until
+from tests.helpers import wait_until
 
 
 @pytest.fixture

@@ -12,6 +12,7 @@ from sqlalchemy import text
 from runeline.database import db
 from runeline.path_data import networks, region_import, tile_store
 from runeline.path_data.regions import list_regions
+from tests.helpers import wait_until
 from tests.path_data.extracts import (
     LAT,
     A,
@@ -21,7 +22,6 @@ from tests.path_data.extracts import (
     list_segments,
     load_prepared_network,
 )
-from tests.search.helpers import wait_until
 
 
 @pytest.fixture

@@ -10,7 +10,8 @@ from runeline.app import create_app
 from runeline.broker import get_celery
 from runeline.search.models import Job
 from tests.api_process import SERVER_DIRECTORY, build_environment
-from tests.search.helpers import age_jobs, build_body, wait_until
+from tests.helpers import wait_until
+from tests.search.helpers import age_jobs, build_body
 
 REQUEST_TIMEOUT_S = 60
 

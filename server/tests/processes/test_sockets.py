@@ -5,8 +5,8 @@ import pytest
 from simple_websocket import Client, ConnectionClosed
 from simple_websocket import ConnectionError as HandshakeError
 
+from tests.helpers import wait_until
 from tests.processes.conftest import SOCKET_LIMIT
-from tests.search.helpers import wait_until
 
 # Packet prefixes of the Engine.IO and Socket.IO protocols.
 CONNECT_PREFIX = "40"

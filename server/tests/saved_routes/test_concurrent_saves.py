@@ -10,7 +10,8 @@ from runeline.auth.models import User
 from runeline.config import Settings
 from runeline.saved_routes.models import SavedRoute
 from tests.api_process import run_api_process
-from tests.auth.helpers import build_headers, count_rows, run_concurrently
+from tests.auth.helpers import build_headers
+from tests.helpers import count_rows, run_concurrently
 from tests.saved_routes.helpers import build_route, save_routes
 
 REQUEST_COUNT = 50

@@ -1,4 +1,3 @@
-import time
 from datetime import timedelta
 
 import numpy as np
@@ -11,6 +10,7 @@ from runeline.path_data.models import Region
 from runeline.search.models import Job
 from runeline.search.results import store_result
 from runeline.search.runner import JobRunner
+from tests.helpers import execute_statement
 
 PREPARED_START = {"lat": 47.070714, "lon": 15.439504}
 ONLINE_START = {"lat": -33.8688, "lon": 151.2093}
@@ -43,12 +43,6 @@ def get_job(client, job_id):
     return client.get(f"/search/{job_id}").json
 
 
-def execute_statement(app, statement):
-    with app.app_context():
-        db.session.execute(statement)
-        db.session.commit()
-
-
 def add_prepared_region(app):
     with app.app_context():
         db.session.add(Region(name="graz", coverage=shapely.box(15, 47, 16, 48).wkb))
@@ -76,12 +70,3 @@ def finish_with_route(claim, _check_cancelled=None):
 
 def run_jobs(app, step=finish_with_route, queue="search"):
     JobRunner(app, queue, step).run_queued_jobs()
-
-
-def wait_until(condition, timeout_s=60):
-    """Return the first true value of condition."""
-    deadline = time.monotonic() + timeout_s
-    while not (value := condition()):
-        assert time.monotonic() < deadline, f"the condition was still false after {timeout_s} s"
-        time.sleep(0.02)
-    return value

@@ -4,24 +4,18 @@ import pytest
 
 from runeline.search.download_step import run_download
 from runeline.search.job_store import claim_next_job
-from runeline_dev.overpass_stand_in import Step, run_overpass_stand_in
+from runeline_dev.overpass_stand_in import Step
+from tests.helpers import wait_until
 from tests.search.helpers import (
     delete_messages,
     get_job,
     list_message_queues,
     run_jobs,
     submit_search,
-    wait_until,
 )
 
 # The stand-in has no streets here, which keeps its replies quick.
 ONLINE_SEARCH = {"start": {"lat": 20, "lon": 11}, "targetKm": 2}
-
-
-@pytest.fixture
-def stand_in():
-    with run_overpass_stand_in() as stand_in:
-        yield stand_in
 
 
 @pytest.fixture
@@ -30,20 +24,20 @@ def daily_request_limit():
 
 
 @pytest.fixture
-def setting_overrides(stand_in, daily_request_limit):
-    return {"overpass_url": stand_in.url, "overpass_daily_request_limit": daily_request_limit}
+def setting_overrides(overpass, daily_request_limit):
+    return {"overpass_url": overpass.url, "overpass_daily_request_limit": daily_request_limit}
 
 
 @pytest.fixture
-def slow_download(app, client, stand_in):
+def slow_download(app, client, overpass):
     """The id of a job whose download has begun, and the future of the worker that runs it."""
-    stand_in.steps.append(Step(delay_s=60))
+    overpass.steps.append(Step(delay_s=60))
     job_id = submit_search(client, **ONLINE_SEARCH)
     with ThreadPoolExecutor(1) as executor:
         worker = executor.submit(run_downloads, app)
-        wait_until(lambda: stand_in.requests)
+        wait_until(lambda: overpass.requests)
         yield job_id, worker
-        stand_in.delays_ended.set()
+        overpass.delays_ended.set()
         submit_search(client, **ONLINE_SEARCH)
         # This waits for the request, which must not write to the next test's database.
         run_downloads(app)
@@ -91,18 +85,18 @@ def test_roads_search_on_cached_tiles_is_unsupported(app, client):
     assert get_job(client, job_id)["status"] == "unsupported"
 
 
-def test_ten_first_searches_in_one_town_cause_one_download(app, client, stand_in):
+def test_ten_first_searches_in_one_town_cause_one_download(app, client, overpass):
     for _ in range(10):
         submit_search(client, **ONLINE_SEARCH)
 
     run_downloads(app)
 
-    assert len(stand_in.requests) == 1
+    assert len(overpass.requests) == 1
 
 
 @pytest.mark.parametrize("behaviour", ["remark", "html", "truncated_json"])
-def test_bad_reply_fails_job(app, client, stand_in, behaviour):
-    stand_in.default_step = Step(behaviour)
+def test_bad_reply_fails_job(app, client, overpass, behaviour):
+    overpass.default_step = Step(behaviour)
     job_id = submit_search(client, **ONLINE_SEARCH)
 
     run_downloads(app)
@@ -120,25 +114,25 @@ def test_exhausted_budget_fails_job_with_its_own_reason(app, client):
     assert get_job(client, job_id)["reason"] == "download_budget_exhausted"
 
 
-def test_cancel_frees_worker_before_reply_arrives(client, stand_in, slow_download):
+def test_cancel_frees_worker_before_reply_arrives(client, overpass, slow_download):
     job_id, worker = slow_download
 
     client.delete(f"/search/{job_id}")
     worker.result()
 
-    assert stand_in.requests[0].answered_at is None
+    assert overpass.requests[0].answered_at is None
 
 
-def test_download_of_cancelled_job_is_reused(app, client, stand_in, slow_download):
+def test_download_of_cancelled_job_is_reused(app, client, overpass, slow_download):
     job_id, worker = slow_download
     client.delete(f"/search/{job_id}")
     worker.result()
 
-    stand_in.delays_ended.set()
+    overpass.delays_ended.set()
     submit_search(client, **ONLINE_SEARCH)
     run_downloads(app)
 
-    assert len(stand_in.requests) == 1
+    assert len(overpass.requests) == 1
 
 
 def test_search_on_prepared_data_finishes_during_slow_download(app, client, slow_download):

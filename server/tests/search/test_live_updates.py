@@ -3,7 +3,8 @@ import uuid
 import pytest
 from sqlalchemy import text
 
-from tests.search.helpers import execute_statement, get_job, run_jobs, submit_search, wait_until
+from tests.helpers import execute_statement, wait_until
+from tests.search.helpers import get_job, run_jobs, submit_search
 
 
 @pytest.fixture

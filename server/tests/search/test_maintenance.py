@@ -5,10 +5,10 @@ from runeline.database import db
 from runeline.maintenance import delete_expired_rows, sweep_jobs
 from runeline.search.job_store import claim_next_job, renew_claim
 from runeline.search.models import Job
+from tests.helpers import execute_statement
 from tests.search.helpers import (
     age_jobs,
     delete_messages,
-    execute_statement,
     finish_with_route,
     get_job,
     list_message_queues,

@@ -1,10 +1,12 @@
 from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 
 import pytest
 
 from runeline.search.job_store import claim_next_job
 from runeline.search.models import Job
 from runeline.search.runner import JobRunner
+from tests.helpers import wait_until
 from tests.search.helpers import (
     ONLINE_START,
     age_jobs,
@@ -12,7 +14,6 @@ from tests.search.helpers import (
     get_job,
     run_jobs,
     submit_search,
-    wait_until,
 )
 
 
@@ -25,15 +26,16 @@ def call_api(app):
         ).result()
 
 
+def record_job(job_ids, claim, _check_cancelled):
+    job_ids.append(str(claim.job_id))
+    finish_with_route(claim)
+
+
 def test_worker_runs_all_jobs_oldest_first(app, client):
     expected_job_ids = [submit_search(client) for _ in range(3)]
     job_ids = []
 
-    def record_job(claim, _check_cancelled):
-        job_ids.append(str(claim.job_id))
-        finish_with_route(claim)
-
-    run_jobs(app, record_job)
+    run_jobs(app, partial(record_job, job_ids))
 
     assert job_ids == expected_job_ids
 
@@ -42,12 +44,8 @@ def test_concurrent_workers_run_each_job_once(app, client):
     expected_job_ids = [submit_search(client) for _ in range(12)]
     job_ids = []
 
-    def record_job(claim, _check_cancelled):
-        job_ids.append(str(claim.job_id))
-        finish_with_route(claim)
-
     with ThreadPoolExecutor(4) as executor:
-        list(executor.map(lambda _: run_jobs(app, record_job), range(4)))
+        list(executor.map(lambda _: run_jobs(app, partial(record_job, job_ids)), range(4)))
 
     assert sorted(job_ids) == sorted(expected_job_ids)
 

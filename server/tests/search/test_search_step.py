@@ -4,15 +4,13 @@ import pytest
 from runeline.matching.projection import project_coordinates
 from runeline.search.download_step import run_download
 from runeline.search.search_step import run_search
-from runeline_dev.overpass_stand_in import run_overpass_stand_in
 from tests.path_data.extracts import import_generated_region
 from tests.search.helpers import ONLINE_START, PREPARED_START, get_job, run_jobs, submit_search
 
 
 @pytest.fixture
-def setting_overrides():
-    with run_overpass_stand_in() as stand_in:
-        yield {"overpass_url": stand_in.url}
+def setting_overrides(overpass):
+    return {"overpass_url": overpass.url}
 
 
 def test_search_on_prepared_region_finds_routes(app, client, tmp_path):
