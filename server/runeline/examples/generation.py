@@ -3,8 +3,8 @@
 from runeline.examples.schemas import ExampleRoute, ExampleSelection
 from runeline.matching.search import SearchQuery, find_routes
 from runeline.motifs.outlines import PRESET_OUTLINES
+from runeline.path_data.coverage import is_start_prepared
 from runeline.path_data.networks import load_network
-from runeline.path_data.regions import is_start_prepared
 
 
 class ExampleError(Exception):

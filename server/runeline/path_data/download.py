@@ -58,12 +58,16 @@ def check_pause() -> bool:
 
 def fill_cache(lat: float, lon: float, radius_m: float, is_abandoned: Event) -> None:
     """Return when the area is cached, by this caller or another, or when is_abandoned is set."""
+
+    def is_download_needed() -> bool:
+        return not is_abandoned.is_set() and not is_area_cached(lat, lon, radius_m)
+
     attempt_count = 0
-    while not is_abandoned.is_set() and not is_area_cached(lat, lon, radius_m):
+    while is_download_needed():
         # Only the holder of the lock takes a second connection, so waiters cannot exhaust the pool.
         with overpass_usage.try_request_lock() as has_lock:
             # The previous holder may have cached the area or begun a pause a moment ago.
-            if has_lock and not is_area_cached(lat, lon, radius_m) and not check_pause():
+            if has_lock and is_download_needed() and not check_pause():
                 attempt_count += 1
                 try:
                     download_missing_cells(lat, lon, radius_m)

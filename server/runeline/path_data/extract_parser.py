@@ -6,8 +6,10 @@ from typing import NamedTuple
 
 import numpy as np
 
+from runeline.arrays import FloatArray
 from runeline.path_data import opl
 from runeline.path_data.access import Tags, is_node_blocked
+from runeline.path_data.errors import RegionImportError
 from runeline.path_data.segments import (
     NodeIdArray,
     SegmentArray,
@@ -32,8 +34,17 @@ def describe_way(tag_text: str) -> WayDescription:
     return WayDescription(tags, classify_way(tags))
 
 
+def check_node_ids(node_ids: FloatArray) -> None:
+    """Refuse negative ids, for which the location index of pyosmium holds no location."""
+    if (node_ids < 0).any():
+        raise RegionImportError(
+            f"Node ids must be positive, got {node_ids.min():.0f}."
+            " Run `osmium sort` and then `osmium renumber` on the extract"
+        )
+
+
 class ExtractParser:
-    """Expects each node before the ways that use it, as the location index does."""
+    """Expects each node before the ways that use it."""
 
     def __init__(self) -> None:
         self.blocked_node_ids: NodeIdArray = np.empty(0, np.int64)
@@ -64,6 +75,7 @@ class ExtractParser:
                 self.collect_park(tags, node_text)
         node_counts = [opl.count_way_nodes(node_text) for node_text in node_texts]
         nodes = opl.parse_way_nodes(node_texts)
+        check_node_ids(nodes[:, 0])
         ways = WayBatch(way_attributes, node_counts, nodes[:, 0].astype(np.int64), nodes[:, 1:])
         self.collect_streets(way_tags, ways)
         return ways

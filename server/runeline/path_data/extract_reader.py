@@ -41,15 +41,19 @@ def build_read_error(path: Path, cause: str) -> RegionImportError:
     return RegionImportError(f"{path.name} is corrupt or truncated: {' '.join(cause.split())}")
 
 
-def read_data_date(path: Path) -> datetime | None:
-    """Return the replication timestamp in the extract's header, if it has one."""
+def read_header_option(path: Path, key: str) -> str:
+    """Return the option's value, or an empty string if the extract's header lacks it."""
     # libosmium would take a relative path that starts with "http:" for a URL.
     file = osmium.io.File(path.resolve(), get_extract_format(path))
     try:
         with osmium.io.Reader(file, osmium.osm.NOTHING) as reader:
-            timestamp = reader.header().get("osmosis_replication_timestamp")
+            return reader.header().get(key)
     except (RuntimeError, ValueError) as error:
         raise build_read_error(path, str(error)) from None
+
+
+def read_data_date(path: Path) -> datetime | None:
+    timestamp = read_header_option(path, "osmosis_replication_timestamp")
     return datetime.fromisoformat(timestamp) if timestamp else None
 
 
@@ -66,6 +70,8 @@ def show_progress(process: subprocess.Popen[bytes], extract: IO[bytes]) -> None:
 def read_opl_blocks(path: Path) -> Generator[str]:
     """Yield the output of extract_filter in blocks of whole lines."""
     arguments = [get_extract_format(path), ",".join(NODE_KEYS), ",".join(WAY_KEYS)]
+    if read_header_option(path, "sorting") != "Type_then_ID":
+        arguments.append(str(path.resolve()))
     command = [sys.executable, "-m", extract_filter.__name__, *arguments]
     with (
         path.open("rb", buffering=0) as extract,

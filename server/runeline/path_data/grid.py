@@ -61,6 +61,18 @@ def list_cells_within(lat: float, lon: float, radius_m: float) -> list[int]:
     return cells
 
 
+def list_cells_by_direction(cell: int, cell_count: int) -> list[list[int]]:
+    """Return the next cell_count cells to the north, east, south and west of cell."""
+    row, column = divmod(cell, COLUMN_COUNT)
+    return [
+        [
+            (row + step * row_step) * COLUMN_COUNT + (column + step * column_step) % COLUMN_COUNT
+            for step in range(1, cell_count + 1)
+        ]
+        for row_step, column_step in ((1, 0), (0, 1), (-1, 0), (0, -1))
+    ]
+
+
 def build_cell_polygons(cells: list[int]) -> NDArray[np.object_]:
     """Return the outline of each cell in [lon, lat] degrees."""
     rows, columns = np.divmod(cells, COLUMN_COUNT)

@@ -13,7 +13,7 @@ class Region(Base):
 
     id: Mapped[int] = mapped_column(primary_key=True)
     name: Mapped[str] = mapped_column(Text, unique=True)
-    # The .poly file as WKB. Without one, the region covers the cells of its tiles.
+    # The .poly file as WKB. Without one, coverage.py derives the covered area from the tiles.
     coverage: Mapped[bytes | None]
     # The age of the OpenStreetMap data, if the extract states it.
     data_date: Mapped[datetime | None]

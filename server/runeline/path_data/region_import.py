@@ -71,10 +71,7 @@ def import_region(
                 coordinates = segments["positions"][:, 0] / UNITS_PER_DEGREE
                 is_boundary_used = bool(shapely.intersects_xy(boundary, coordinates).any())
         if spool.segment_count == 0:
-            raise RegionImportError(
-                f"{extract_path.name} has no way that runners may use. If its ways precede their"
-                " nodes or its ids are negative, run `osmium sort` or `osmium renumber` on it"
-            )
+            raise RegionImportError(f"{extract_path.name} has no way that runners may use")
         if not is_boundary_used:
             raise RegionImportError(f"The .poly boundary contains no way of {extract_path.name}")
 

@@ -11,8 +11,8 @@ from runeline.database import db
 from runeline.errors import ApiError
 from runeline.matching.extent import compute_max_distance_km, compute_search_radius_m
 from runeline.motifs.outlines import get_outline
+from runeline.path_data.coverage import is_start_prepared
 from runeline.path_data.online_tiles import MAX_ONLINE_RADIUS_M, is_area_cached
-from runeline.path_data.regions import is_start_prepared
 from runeline.search.job_store import count_jobs, find_job
 from runeline.search.models import Job, QueueName
 from runeline.search.schemas import SearchRequest

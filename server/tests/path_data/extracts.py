@@ -22,6 +22,7 @@ class Extract:
     """Ways share a node wherever they are given the same point, or the same id from add_node."""
 
     first_id: int = 1
+    is_sorted: bool = False
     nodes: dict = field(default_factory=dict)
     ways: list = field(default_factory=list)
     ids_by_point: dict = field(default_factory=dict)
@@ -42,6 +43,8 @@ class Extract:
 
     def write(self, path, data_date=None):
         header = osmium.io.Header()
+        if self.is_sorted:
+            header.set("sorting", "Type_then_ID")
         if data_date:
             header.set("osmosis_replication_timestamp", data_date)
         with osmium.SimpleWriter(path, header=header, overwrite=True) as writer:

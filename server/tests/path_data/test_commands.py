@@ -2,7 +2,7 @@ import pytest
 from sqlalchemy import make_url
 
 from runeline.app import create_command_app
-from runeline.path_data.regions import is_start_prepared
+from runeline.path_data.coverage import is_start_prepared
 from tests.path_data.extracts import (
     LAT,
     LON,
@@ -75,6 +75,12 @@ def test_extract_without_a_permitted_way_is_refused(run_regions, tmp_path):
     path = Extract().add_way(A, B, highway="motorway").write(tmp_path / "graz.osm")
 
     assert_one_line_error(run_regions("import", path), "has no way that runners may use")
+
+
+def test_extract_with_a_negative_node_id_is_refused(run_regions, tmp_path):
+    path = Extract(first_id=-1).add_way(A, B, C).write(tmp_path / "graz.osm")
+
+    assert_one_line_error(run_regions("import", path), "Node ids must be positive, got -1. Run")
 
 
 @pytest.mark.parametrize("suffix", [".osm.pbf", ".osm", ".osm.gz", ".osm.bz2"])

@@ -1,14 +1,47 @@
 import pytest
 
+from runeline.path_data.coverage import is_start_prepared
 from runeline.path_data.errors import RegionImportError
-from runeline.path_data.regions import is_start_prepared
 from tests.path_data.extracts import LAT, LON, A, B, Extract, write_poly
 
 
-def test_start_in_a_cell_with_streets_is_prepared(import_extract):
+def test_start_near_a_street_is_prepared(import_extract):
     import_extract(Extract().add_way(A, B))
 
     assert is_start_prepared(LAT + 0.005, LON)
+
+
+def test_start_in_an_empty_cell_beside_a_street_is_prepared(import_extract):
+    import_extract(Extract().add_way((15.439, LAT), (15.4399, LAT)))
+
+    assert is_start_prepared(LAT, 15.441)
+
+
+def test_start_far_from_the_only_street_of_its_cell_is_not_prepared(import_extract):
+    import_extract(Extract().add_way((15.421, 47.061), (15.422, 47.061)))
+
+    assert not is_start_prepared(47.079, 15.439)
+
+
+def build_shore_extract(directions):
+    """Return a street two cells away from the start in each (east, north) direction."""
+    extract = Extract()
+    for east, north in directions:
+        lon, lat = LON + 0.04 * east, LAT + 0.04 * north
+        extract.add_way((lon, lat), (lon + 0.001, lat))
+    return extract
+
+
+def test_start_in_a_gap_with_streets_on_every_side_is_prepared(import_extract):
+    import_extract(build_shore_extract([(0, 1), (1, 0), (0, -1), (-1, 0)]))
+
+    assert is_start_prepared(LAT, LON)
+
+
+def test_start_in_a_gap_that_is_open_on_one_side_is_not_prepared(import_extract):
+    import_extract(build_shore_extract([(0, 1), (1, 0), (0, -1)]))
+
+    assert not is_start_prepared(LAT, LON)
 
 
 def test_start_between_distant_streets_is_not_prepared(import_extract):

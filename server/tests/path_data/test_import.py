@@ -1,6 +1,7 @@
 """What an imported extract turns into."""
 
 import sys
+from xml.etree import ElementTree
 
 import pytest
 from sqlalchemy import select
@@ -23,6 +24,12 @@ def list_places():
 @pytest.mark.parametrize("suffix", [".osm.pbf", ".osm", ".osm.gz", ".osm.bz2"])
 def test_each_format_gives_the_segments_of_its_ways(app_context, tmp_path, suffix):
     import_region(Extract().add_way(A, B, C).write(tmp_path / f"town{suffix}"))
+
+    assert list_segments(load_prepared_network()) == [(A, B), (B, C)]
+
+
+def test_extract_with_the_sorted_header_gives_the_segments_of_its_ways(app_context, tmp_path):
+    import_region(Extract(is_sorted=True).add_way(A, B, C).write(tmp_path / "town.osm.pbf"))
 
     assert list_segments(load_prepared_network()) == [(A, B), (B, C)]
 
@@ -64,6 +71,20 @@ def test_way_with_missing_nodes_keeps_its_complete_parts(import_extract):
     )
 
     assert list_segments(load_prepared_network()) == [(A, B), (C, D)]
+
+
+def test_nodes_after_their_way_are_located_and_block_it(app_context, tmp_path):
+    extract = Extract()
+    extract.add_node(D, barrier="wall")
+    path = extract.add_way(A, B, C, D).write(tmp_path / "town.osm")
+    document = ElementTree.parse(path)
+    wall, node_a, node_b, node_c, way = document.getroot()
+    document.getroot()[:] = [node_b, node_a, way, node_c, wall]
+    document.write(path)
+
+    import_region(path)
+
+    assert list_segments(load_prepared_network()) == [(A, B), (B, C)]
 
 
 def test_ways_without_two_distinct_nodes_give_no_segment(import_extract):

@@ -5,7 +5,7 @@ from pathlib import Path
 from apiflask import APIBlueprint
 from flask import Response, abort
 
-from runeline.path_data.regions import is_start_prepared
+from runeline.path_data.coverage import is_start_prepared
 from runeline.schemas import ApiModel, Latitude, Longitude
 from runeline_dev.tiles.geometry import Tile
 from runeline_dev.tiles.renderer import TileRenderer

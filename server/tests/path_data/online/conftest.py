@@ -1,14 +1,13 @@
 import pytest
 
-from runeline_dev.overpass_stand_in import Step, run_overpass_stand_in
+from runeline_dev.overpass_stand_in import Step
 
 
 @pytest.fixture
-def overpass():
-    """A running stand-in. Empty replies are its default, since they are the quickest."""
-    with run_overpass_stand_in() as stand_in:
-        stand_in.default_step = Step("empty")
-        yield stand_in
+def overpass(overpass):
+    """Empty replies are the default here, since they are the quickest."""
+    overpass.default_step = Step("empty")
+    return overpass
 
 
 @pytest.fixture

@@ -15,7 +15,7 @@ class CancelledError(Exception):
     pass
 
 
-def download(lat=LAT, lon=LON, radius_m=RADIUS_M, is_cancelled=lambda: False):
+def download_tiles(lat=LAT, lon=LON, radius_m=RADIUS_M, is_cancelled=lambda: False):
     def check_cancelled():
         if is_cancelled():
             raise CancelledError
@@ -26,7 +26,7 @@ def download(lat=LAT, lon=LON, radius_m=RADIUS_M, is_cancelled=lambda: False):
 def get_failure_reason(**arguments):
     """Run a download that must fail."""
     with pytest.raises(DownloadError) as error:
-        download(**arguments)
+        download_tiles(**arguments)
     return error.value.reason
 
 

@@ -4,18 +4,18 @@ import pytest
 
 from runeline.database import db
 from runeline.path_data import download as download_module
+from runeline.path_data.coverage import is_start_prepared
 from runeline.path_data.online_tiles import delete_expired_online_tiles, is_area_cached
-from runeline.path_data.regions import is_start_prepared
 from runeline_dev.overpass_stand_in import Step
+from tests.helpers import wait_until
 from tests.path_data.extracts import LAT, LON, count_components, list_segments
 from tests.path_data.online.helpers import (
     RADIUS_M,
-    download,
+    download_tiles,
     get_failure_reason,
     increase_tile_age,
     load_online_network,
 )
-from tests.search.helpers import wait_until
 
 pytestmark = pytest.mark.usefixtures("app_context")
 
@@ -23,7 +23,7 @@ pytestmark = pytest.mark.usefixtures("app_context")
 @pytest.fixture
 def downloaded_streets(app_context, overpass):
     overpass.steps.append(Step("streets"))
-    download()
+    download_tiles()
 
 
 @pytest.mark.usefixtures("downloaded_streets")
@@ -43,7 +43,7 @@ def test_tiles_of_another_source_url_are_not_used(settings):
 def test_downloaded_streets_form_one_network(overpass, lat, lon):
     overpass.steps.append(Step("streets"))
 
-    download(lat, lon)
+    download_tiles(lat, lon)
 
     network = load_online_network(lat, lon)
     assert len(network.segments) > 200
@@ -52,11 +52,11 @@ def test_downloaded_streets_form_one_network(overpass, lat, lon):
 
 def test_two_downloads_give_the_network_of_one(overpass, settings):
     overpass.default_step = Step("streets")
-    download(lon=LON - 0.02)
-    download(lon=LON + 0.02)
+    download_tiles(lon=LON - 0.02)
+    download_tiles(lon=LON + 0.02)
     joined_network = load_online_network(radius_m=1000)
     settings.overpass_url = f"{settings.overpass_url}/other"
-    download(radius_m=1000)
+    download_tiles(radius_m=1000)
 
     expected_network = load_online_network(radius_m=1000)
     assert list_segments(joined_network) == list_segments(expected_network)
@@ -64,27 +64,27 @@ def test_two_downloads_give_the_network_of_one(overpass, settings):
 
 
 def test_second_request_leaves_out_cached_cells(overpass):
-    download()
+    download_tiles()
 
-    download(lon=LON + 0.04)
+    download_tiles(lon=LON + 0.04)
 
     assert overpass.requests[1].box.west == overpass.requests[0].box.east
 
 
 def test_start_1_km_away_needs_no_request(overpass):
-    download()
+    download_tiles()
 
-    download(lat=LAT + 0.009)
+    download_tiles(lat=LAT + 0.009)
 
     assert len(overpass.requests) == 1
 
 
 @pytest.mark.parametrize(("age_days", "expected_request_count"), [(29, 1), (31, 2)])
 def test_tiles_are_fresh_for_30_days(overpass, age_days, expected_request_count):
-    download()
+    download_tiles()
     increase_tile_age(timedelta(days=age_days))
 
-    download()
+    download_tiles()
 
     assert len(overpass.requests) == expected_request_count
 
@@ -94,7 +94,7 @@ def test_process_with_cached_tiles_notices_a_refresh():
     load_online_network()
     increase_tile_age(timedelta(days=31))
 
-    download()
+    download_tiles()
 
     assert list_segments(load_online_network()) == []
 
@@ -106,18 +106,18 @@ def test_stale_tiles_serve_when_overpass_fails(overpass, behaviour):
     increase_tile_age(timedelta(days=31))
     overpass.default_step = Step(behaviour)
 
-    download()
+    download_tiles()
 
     assert list_segments(load_online_network()) == expected_segments
 
 
 def test_stale_tiles_serve_while_a_slow_refresh_continues(overpass, monkeypatch):
     monkeypatch.setattr(download_module, "REFRESH_TIMEOUT_S", 1)
-    download()
+    download_tiles()
     increase_tile_age(timedelta(days=31))
     overpass.steps.append(Step("empty", delay_s=60))
 
-    download()
+    download_tiles()
 
     assert not is_area_cached(LAT, LON, RADIUS_M)
     overpass.delays_ended.set()
@@ -125,7 +125,7 @@ def test_stale_tiles_serve_while_a_slow_refresh_continues(overpass, monkeypatch)
 
 
 def test_stale_tiles_of_part_of_the_area_do_not_serve(overpass):
-    download()
+    download_tiles()
     increase_tile_age(timedelta(days=31))
     overpass.steps.append(Step("html"))
 

@@ -11,9 +11,14 @@ from runeline.path_data.models import OverpassUsage
 from runeline.path_data.online_tiles import is_area_cached
 from runeline.path_data.overpass_usage import try_request_lock, update_usage
 from runeline_dev.overpass_stand_in import Step
+from tests.helpers import wait_until
 from tests.path_data.extracts import LAT, LON
-from tests.path_data.online.helpers import RADIUS_M, CancelledError, download, get_failure_reason
-from tests.search.helpers import wait_until
+from tests.path_data.online.helpers import (
+    RADIUS_M,
+    CancelledError,
+    download_tiles,
+    get_failure_reason,
+)
 
 pytestmark = pytest.mark.usefixtures("app_context")
 
@@ -24,7 +29,7 @@ OTHER_TOWN_LAT = 48.2
 def download_simultaneously(app, lats):
     def download_in_own_context(lat):
         with app.app_context():
-            download(lat=lat)
+            download_tiles(lat=lat)
 
     with ThreadPoolExecutor(len(lats)) as executor:
         list(executor.map(download_in_own_context, lats))
@@ -65,7 +70,7 @@ def test_busy_reply_is_retried_after_the_pause(overpass, settings, behaviour):
     settings.overpass_pause_s = 0.4
     overpass.steps.append(Step(behaviour))
 
-    download()
+    download_tiles()
 
     refused, retried = overpass.requests
     assert retried.received_at - refused.answered_at >= 0.4
@@ -92,7 +97,7 @@ def test_long_retry_after_fails_other_downloads_without_a_request(overpass):
 )
 def test_exhausted_budget_refuses_without_a_request(overpass, settings, setting, limit):
     setattr(settings, setting, limit)
-    download()
+    download_tiles()
 
     assert get_failure_reason(lat=OTHER_TOWN_LAT) == "budget_exhausted"
     assert len(overpass.requests) == 1
@@ -108,19 +113,19 @@ def test_failed_request_counts_against_the_budget(overpass, settings):
 
 def test_cached_area_needs_no_budget(overpass, settings):
     settings.overpass_daily_request_limit = 1
-    download()
+    download_tiles()
 
-    download()
+    download_tiles()
 
     assert len(overpass.requests) == 1
 
 
 def test_budget_renews_the_next_day(overpass, settings):
     settings.overpass_daily_request_limit = 1
-    download()
+    download_tiles()
     update_usage(day=OverpassUsage.day - timedelta(days=1))
 
-    download(lat=OTHER_TOWN_LAT)
+    download_tiles(lat=OTHER_TOWN_LAT)
 
     assert len(overpass.requests) == 2
 
@@ -130,7 +135,7 @@ def cancelled_request(app_context, overpass):
     """A request that its caller no longer waits for, answered when the delays end."""
     overpass.steps.append(Step("empty", delay_s=60))
     with pytest.raises(CancelledError):
-        download(is_cancelled=lambda: overpass.requests)
+        download_tiles(is_cancelled=lambda: overpass.requests)
     yield overpass.requests[0]
     overpass.delays_ended.set()
     wait_until(lambda: is_area_cached(LAT, LON, RADIUS_M))
@@ -150,7 +155,7 @@ def test_cancelled_request_keeps_other_requests_waiting():
 def test_reply_to_a_cancelled_request_serves_the_next_search(overpass):
     overpass.delays_ended.set()
 
-    download()
+    download_tiles()
 
     assert len(overpass.requests) == 1
 
@@ -158,8 +163,8 @@ def test_reply_to_a_cancelled_request_serves_the_next_search(overpass):
 def test_download_that_is_cancelled_while_waiting_sends_no_request(overpass):
     cancellations = iter([False, True])
     with try_request_lock(), pytest.raises(CancelledError):
-        download(is_cancelled=lambda: next(cancellations))
+        download_tiles(is_cancelled=lambda: next(cancellations))
 
-    download(lat=OTHER_TOWN_LAT)
+    download_tiles(lat=OTHER_TOWN_LAT)
 
     assert [round(request.box.south) for request in overpass.requests] == [round(OTHER_TOWN_LAT)]

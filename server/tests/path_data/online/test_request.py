@@ -8,7 +8,7 @@ import pytest
 from runeline.path_data.online_tiles import is_area_cached
 from runeline_dev.overpass_stand_in import Step
 from tests.path_data.extracts import LAT, LON
-from tests.path_data.online.helpers import RADIUS_M, download, get_failure_reason
+from tests.path_data.online.helpers import RADIUS_M, download_tiles, get_failure_reason
 
 pytestmark = pytest.mark.usefixtures("app_context")
 
@@ -16,7 +16,7 @@ pytestmark = pytest.mark.usefixtures("app_context")
 def test_user_agent_names_the_application_and_the_contact(overpass, settings):
     settings.overpass_contact = "maps@example.com"
 
-    download()
+    download_tiles()
 
     user_agent = overpass.requests[0].headers["User-Agent"]
     assert user_agent.startswith("Runeline/")
@@ -24,20 +24,20 @@ def test_user_agent_names_the_application_and_the_contact(overpass, settings):
 
 
 def test_request_asks_for_gzip(overpass):
-    download()
+    download_tiles()
 
     assert overpass.requests[0].headers["Accept-Encoding"] == "gzip"
 
 
 def test_request_covers_only_the_cells_within_5_km(overpass):
-    download(radius_m=5000)
+    download_tiles(radius_m=5000)
 
     assert overpass.requests[0].box == (47.02, 15.36, 47.12, 15.5)
 
 
 def test_radius_over_5_km_is_refused():
     with pytest.raises(ValueError, match=r"radius_m must be in \(0, 5000\], got 5001"):
-        download(radius_m=5001)
+        download_tiles(radius_m=5001)
 
 
 @pytest.mark.parametrize(
@@ -62,7 +62,7 @@ def test_download_succeeds_again_after_a_failure(overpass):
     overpass.steps.append(Step("html"))
     get_failure_reason()
 
-    download()
+    download_tiles()
 
     assert is_area_cached(LAT, LON, RADIUS_M)
 
