@@ -3,6 +3,7 @@
 import gc
 
 from runeline.config import Settings, load_settings
+from runeline.database_timeout import enable_reply_timeout
 from runeline.logs import build_log_config
 
 # Threads that stay free for HTTP requests when every socket is in use.
@@ -21,5 +22,6 @@ control_socket_disable = True
 
 
 def post_worker_init(_worker: object) -> None:
-    """Exempt the loaded modules from garbage collection, whose full pass would pause requests."""
+    enable_reply_timeout()
+    # A full garbage collection of the loaded modules would pause requests.
     gc.freeze()

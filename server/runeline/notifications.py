@@ -6,6 +6,7 @@ import psycopg2
 from psycopg2.extensions import make_dsn
 
 from runeline.database import CONNECT_ARGUMENTS
+from runeline.database_timeout import wait_for_socket
 
 
 class Listener:
@@ -18,9 +19,7 @@ class Listener:
 
     def receive_payloads(self, timeout_s: float) -> set[str]:
         """Return the payloads since the last call, after waiting up to timeout_s for the first."""
-        with selectors.DefaultSelector() as selector:
-            selector.register(self.connection, selectors.EVENT_READ)
-            selector.select(timeout_s)
+        wait_for_socket(self.connection, selectors.EVENT_READ, timeout_s)
         self.connection.poll()
         payloads = {notification.payload for notification in self.connection.notifies}
         self.connection.notifies.clear()

@@ -7,6 +7,8 @@ from contextlib import contextmanager
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
+import psutil
+
 # PostgreSQL refuses to run as root.
 CLUSTER_USER = "nobody" if os.geteuid() == 0 else None
 
@@ -35,6 +37,22 @@ class Cluster:
     def stop(self):
         self.run_program("pg_ctl", "stop", "--silent", "--mode=fast")
         self.is_running = False
+
+    @contextmanager
+    def suspend(self):
+        """Keep every socket open, but answer nothing."""
+        pid_text = Path(self.directory, "data/postmaster.pid").read_text().splitlines()[0]
+        postmaster = psutil.Process(int(pid_text))
+        postmaster.suspend()
+        # A suspended postmaster neither starts nor reaps a child, so this list stays complete.
+        processes = [postmaster, *postmaster.children()]
+        try:
+            for process in processes:
+                process.suspend()
+            yield
+        finally:
+            for process in reversed(processes):
+                process.resume()
 
 
 @contextmanager

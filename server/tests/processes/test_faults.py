@@ -1,13 +1,18 @@
 import uuid
 from functools import partial
 
+import flask_migrate
 import pytest
+from click import ClickException
 from kombu.exceptions import OperationalError as BrokerError
+from sqlalchemy import text
 
+from runeline.app import create_command_app
 from runeline.broker import get_celery
 from runeline.search.schemas import SearchRequest
 from runeline.search.submission import choose_initial_state, insert_job
-from tests.search.helpers import build_body, wait_until
+from tests.helpers import execute_statement, wait_until
+from tests.search.helpers import build_body
 
 
 def test_job_finishes_after_worker_is_killed(deployment):
@@ -58,6 +63,24 @@ def test_requests_return_503_while_database_is_down(deployment, cluster):
 
     errors = {(response.status_code, response.json()["code"]) for response in responses}
     assert errors == {(503, "database_unavailable")}
+
+
+def test_request_returns_503_while_database_does_not_answer(deployment, cluster):
+    # A pooled connection is the hard case, because libpq's connect_timeout does not cover it.
+    wait_until(lambda: deployment.request("GET", "/health").ok)
+
+    with cluster.suspend():
+        response = deployment.request("GET", "/health")
+
+    assert (response.status_code, response.json()["code"]) == (503, "database_unavailable")
+
+
+def test_migration_by_a_role_without_privileges_gives_one_line(deployment, cluster):
+    execute_statement(deployment.app, text("CREATE ROLE guest LOGIN"))
+    app = create_command_app(cluster.url.replace("runeline@", "guest@"))
+
+    with app.app_context(), pytest.raises(ClickException, match="must own the database"):
+        flask_migrate.upgrade()
 
 
 def test_new_search_finishes_after_database_restart(deployment, cluster):

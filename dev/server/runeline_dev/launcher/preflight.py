@@ -7,6 +7,7 @@ from pathlib import Path
 from sqlalchemy import URL, NullPool, create_engine, make_url
 from sqlalchemy.exc import DBAPIError
 
+from runeline.command_errors import format_cause
 from runeline.database import CONNECT_ARGUMENTS
 
 
@@ -53,7 +54,7 @@ def create_database(url: URL) -> None:
         statement = f"CREATE DATABASE {name} TEMPLATE template0 ENCODING 'UTF8'"
         execute_statement(url.set(database="postgres"), statement)
     except DBAPIError as error:
-        cause = str(error.orig).strip().partition("\n")[0]
+        cause = format_cause(error)
         raise SystemExit(
             f"Database {url.database} is not available. Start PostgreSQL and run the README's"
             f" `createuser` line, or set DATABASE_URL to a server's address ({cause})"
