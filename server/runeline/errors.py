@@ -7,6 +7,7 @@ from typing import NoReturn
 from apiflask import APIFlask, HTTPError
 from flask import Request, Response, current_app, jsonify
 from pydantic import Field
+from pydantic.alias_generators import to_camel
 from sqlalchemy.exc import InterfaceError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
@@ -54,6 +55,13 @@ class JsonRequest(Request):
         raise HTTPError(400, "The body is not valid JSON")
 
 
+def format_field_path(location: str) -> str:
+    """Return the path in the body. Pydantic reports an omitted field under its Python name."""
+    if location == "_schema":
+        return "body"
+    return to_camel(location) if "_" in location else location
+
+
 def build_error_body(error: HTTPError) -> ErrorBody:
     message = error.message or HTTPStatus(error.status_code).phrase
     if isinstance(error, ApiError):
@@ -63,7 +71,10 @@ def build_error_body(error: HTTPError) -> ErrorBody:
         return ErrorBody(code=code, message=message)
     # Validation details have the form {location: {field: messages}}, with a single location.
     (messages_by_field,) = error.detail.values()
-    fields = dict(islice(messages_by_field.items(), MAX_REPORTED_FIELD_COUNT))
+    fields = {
+        format_field_path(location): [text.removeprefix("Value error, ") for text in messages]
+        for location, messages in islice(messages_by_field.items(), MAX_REPORTED_FIELD_COUNT)
+    }
     message = "; ".join(f"{field}: {messages[0]}" for field, messages in fields.items())
     return ErrorBody(code=code, message=message, fields=fields)
 

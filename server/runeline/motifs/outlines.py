@@ -63,9 +63,9 @@ class MotifChoice(ApiModel):
         description="Points in the unit box, y down. Required for `custom`, otherwise ignored.",
     )
 
-    @field_validator("custom_points")
+    @field_validator("custom_points", mode="before")
     @classmethod
-    def match_motif_id(cls, points: UnitPoints | None, info: ValidationInfo) -> UnitPoints | None:
+    def match_motif_id(cls, points: object, info: ValidationInfo) -> object:
         if info.data.get("motif_id") != "custom":
             return None
         if points is None:

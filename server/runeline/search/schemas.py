@@ -1,10 +1,10 @@
 """Request and response bodies of the search endpoints."""
 
 from datetime import datetime
-from typing import Literal
+from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, Strict
 
 from runeline.motifs.outlines import MotifChoice, MotifId
 from runeline.path_data.networks import Source
@@ -24,8 +24,8 @@ Reason = Literal[
 
 
 class Start(ApiModel):
-    lat: Latitude
-    lon: Longitude
+    lat: Annotated[Latitude, Strict()]
+    lon: Annotated[Longitude, Strict()]
 
 
 class SearchRequest(MotifChoice):

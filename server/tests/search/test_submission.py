@@ -71,10 +71,12 @@ def test_online_search_for_reported_max_distance_is_accepted(client):
         ({"start": {"lat": 91, "lon": 0}}, "start.lat"),
         ({"start": {"lat": 0, "lon": -180.5}}, "start.lon"),
         ({"start": {"lat": float("nan"), "lon": 0}}, "start.lat"),
+        ({"start": {"lat": True, "lon": 0}}, "start.lat"),
         ({"targetKm": 1.5}, "targetKm"),
         ({"targetKm": 42.5}, "targetKm"),
         ({"mode": "motorways"}, "mode"),
         ({"motifId": "circle"}, "motifId"),
+        ({"motifId": "custom"}, "customPoints"),
         ({"motifId": "custom", "customPoints": None}, "customPoints"),
         ({"motifId": "custom", "customPoints": [[0, 0], [1, 1]]}, "customPoints"),
         ({"motifId": "custom", "customPoints": [[0.5, 0.5]] * 64}, "customPoints"),
@@ -85,6 +87,10 @@ def test_invalid_field_returns_422_that_names_it(client, overrides, field):
     response = client.post("/search", json=build_body(**overrides))
 
     assert (response.status_code, list(response.json["fields"])) == (422, [field])
+
+
+def test_custom_points_of_a_preset_are_ignored(client):
+    assert client.post("/search", json=build_body(customPoints=[])).status_code == 202
 
 
 def test_repeated_client_id_returns_existing_job(app, client):
