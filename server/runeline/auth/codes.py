@@ -4,6 +4,7 @@ import hmac
 import math
 import secrets
 from datetime import UTC, datetime, timedelta
+from typing import NoReturn
 
 from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
@@ -86,11 +87,20 @@ def issue_code(email: str) -> str:
 
 
 def record_failure(state: SignInState) -> None:
-    """Count a wrong code and commit, so that the refusal does not roll the count back."""
     state.wrong_attempt_count += 1
     state.failure_times = append_current_time(state.failure_times, FAILURE_WINDOW)
     state.expires_at = state.failure_times[-1] + FAILURE_WINDOW
-    db.session.commit()
+
+
+def refuse_wrong_code(state: SignInState) -> NoReturn:
+    """Count the failure and raise. The commit keeps the count, and ends the row lock last."""
+    record_failure(state)
+    try:
+        check_failure_count(state)
+        check_attempt_count(state)
+    finally:
+        db.session.commit()
+    raise ApiError(400, "code_invalid", "The code does not match")
 
 
 def consume_code(email: str, code: str) -> None:
@@ -103,10 +113,7 @@ def consume_code(email: str, code: str) -> None:
     if datetime.now(UTC) >= state.send_times[-1] + CODE_LIFETIME:
         raise ApiError(400, "code_expired", "The code has expired")
     if not hmac.compare_digest(state.code_digest, compute_code_digest(email, code)):
-        record_failure(state)
-        check_failure_count(state)
-        check_attempt_count(state)
-        raise ApiError(400, "code_invalid", "The code does not match")
+        refuse_wrong_code(state)
     state.code_digest = None
 
 
