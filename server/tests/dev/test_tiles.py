@@ -3,9 +3,10 @@ import numpy as np
 import pytest
 import shapely
 
+from runeline.database import db
 from runeline.path_data.download import download_area
 from runeline.path_data.region_import import import_region
-from runeline_dev.overpass_stand_in import run_overpass_stand_in
+from runeline_dev.tiles import renderer
 from runeline_dev.tiles.geometry import TILE_EXTENT, project_to_world
 from runeline_dev.tiles.schema import classify_line
 from runeline_dev.tiles.views import create_tile_blueprint
@@ -17,9 +18,8 @@ MADRID = {"lat": 40.4, "lon": -3.7}
 
 
 @pytest.fixture
-def setting_overrides():
-    with run_overpass_stand_in() as stand_in:
-        yield {"overpass_url": stand_in.url}
+def setting_overrides(overpass):
+    return {"overpass_url": overpass.url}
 
 
 @pytest.fixture
@@ -68,6 +68,20 @@ def test_classify_line_gives_the_class_and_structure_of_streets_v8(tags, expecte
 def test_tile_of_a_region_has_its_streets_and_no_generated_ones(create_client, region):
     roads = read_layers(create_client(), 13)["road"]
     assert [road["properties"]["name"] for road in roads] == ["Herrengasse"]
+
+
+def test_tile_is_encoded_without_holding_a_database_connection(create_client, region, monkeypatch):
+    connection_counts = []
+
+    def record_connection_count(_features, _zoom):
+        connection_counts.append(db.engine.pool.checkedout())
+        return b""
+
+    monkeypatch.setattr(renderer, "encode_tile", record_connection_count)
+
+    read_layers(create_client(), 13)
+
+    assert connection_counts == [0]
 
 
 def test_tile_joins_the_ways_of_a_street_at_their_true_position(create_client, region):

@@ -49,6 +49,20 @@ def list_cells(tile: Tile) -> list[int]:
     return list_cells_in_box(Box(south - margin, west - margin, north + margin, east + margin))
 
 
+def load_stored_features(tile: Tile, has_prepared_ways: bool, has_online_ways: bool) -> FeatureSet:
+    """Return the towns and ways that come from the database, and release its connection."""
+    features = list(read_town_features(tile))
+    networks = []
+    if has_prepared_ways and tile.zoom >= MIN_SEGMENT_ZOOM:
+        networks.append(load_prepared_network(db.session.connection(), list_cells(tile)))
+    if has_online_ways and tile.zoom >= MIN_SEGMENT_ZOOM:
+        networks.append(load_online_network(db.session.connection(), list_cells(tile)))
+    db.session.close()
+    for network in networks:
+        features += read_network_features(network)
+    return FeatureSet(features)
+
+
 class TileRenderer:
     def __init__(self, extract_directory: Path | None, has_generated_streets: bool) -> None:
         self.extract_directory = extract_directory
@@ -61,11 +75,11 @@ class TileRenderer:
         downloads = select(OnlineTile.digest).where(
             OnlineTile.source_url == get_source_url(), match_cells(OnlineTile, cells)
         )
-        return self.build_cached_tile(
-            tile,
-            frozenset(db.session.scalars(regions.distinct())),
-            frozenset([] if self.has_generated_streets else db.session.scalars(downloads)),
-        )
+        region_names = frozenset(db.session.scalars(regions.distinct()))
+        digests = frozenset([] if self.has_generated_streets else db.session.scalars(downloads))
+        # A map asks for more tiles at once than the pool has connections.
+        db.session.close()
+        return self.build_cached_tile(tile, region_names, digests)
 
     def build_tile(
         self, tile: Tile, region_names: frozenset[str], download_digests: frozenset[bytes]
@@ -74,16 +88,9 @@ class TileRenderer:
         paths = [self.find_region_file(name) for name in sorted(region_names)]
         with load_lock:
             sources = [load_file(path) for path in paths if path]
-        sources.append(FeatureSet(read_town_features(tile)))
-        if tile.zoom >= MIN_SEGMENT_ZOOM:
-            if None in paths:
-                network = load_prepared_network(db.session.connection(), list_cells(tile))
-                sources.append(FeatureSet(read_network_features(network)))
-            if download_digests:
-                network = load_online_network(db.session.connection(), list_cells(tile))
-                sources.append(FeatureSet(read_network_features(network)))
-            if self.has_generated_streets and not region_names:
-                sources.append(FeatureSet(read_generated_features(tile)))
+        sources.append(load_stored_features(tile, None in paths, bool(download_digests)))
+        if tile.zoom >= MIN_SEGMENT_ZOOM and self.has_generated_streets and not region_names:
+            sources.append(FeatureSet(read_generated_features(tile)))
         features = [feature for source in sources for feature in source.clip_features(tile)]
         return encode_tile(features, tile.zoom)
 
