@@ -15,7 +15,6 @@ from runeline.places.normalization import build_inner_keys, build_key, list_spel
 DISTRICT_SIZES = {"borough": 4.2, "suburb": 3.8, "quarter": 3.4, "neighbourhood": 3, "hamlet": 2.5}
 PARK_SIZE = 3
 STREET_SIZE = 2
-DISTRICT_VALUES = frozenset(DISTRICT_SIZES)
 PARK_VALUES = frozenset({"park", "garden", "nature_reserve"})
 # Ways of one name count as one place within a cell of this grid, about 4 km wide.
 MERGE_CELLS_PER_DEGREE = 25

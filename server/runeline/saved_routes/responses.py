@@ -3,8 +3,7 @@
 from collections.abc import Sequence
 
 import orjson
-from flask import Response, request
-from isal import igzip
+from flask import Response
 
 from runeline.responses import build_conditional_response
 from runeline.saved_routes.gpx import GPX_MEDIA_TYPE, build_content_disposition, build_gpx
@@ -23,13 +22,7 @@ def build_route_response(route: SavedRoute, status_code: int = 200) -> Response:
 
 
 def build_list_response(routes: Sequence[SavedRoute]) -> Response:
-    body = orjson.dumps([serialise_route(route) for route in routes])
-    response = build_conditional_response(body)
-    if response.status_code == 200 and request.accept_encodings["gzip"]:
-        # A full list exceeds 1 MB, which ISA-L compresses three times as fast as Flask-Compress.
-        response.set_data(igzip.compress(body))
-        response.content_encoding = "gzip"
-    return response
+    return build_conditional_response(orjson.dumps([serialise_route(route) for route in routes]))
 
 
 def build_gpx_response(name: str, coordinates: list[tuple[float, float]]) -> Response:
