@@ -14,9 +14,7 @@ import { useDeviceLocation } from '../hooks/useDeviceLocation';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useLayout } from '../hooks/useLayout';
 import { useStartSelection } from '../hooks/useStartSelection';
-
-/** On a shorter screen, a location notice takes the heading's place so that Next stays in view. */
-const MIN_HEIGHT_FOR_HEADING_AND_NOTICE = 740;
+import { breakpoints } from '../theme';
 
 export function HomeScreen() {
   const { t } = useTranslation('map');
@@ -26,8 +24,9 @@ export function HomeScreen() {
   const location = useDeviceLocation();
   const [search, setSearch] = useState<{ mapCenter: Coordinate | null } | null>(null);
   const isSearchOpen = search !== null && isOnline;
-  const isShort = useLayout().height < MIN_HEIGHT_FOR_HEADING_AND_NOTICE;
-  const hasHeading = !isSearchOpen && !(isShort && location.problem);
+  const isCompact = useLayout().height < breakpoints.compactHeight;
+  // On a compact screen, a location notice replaces the heading so that Next stays in view.
+  const hasHeading = !isSearchOpen && !(isCompact && location.problem);
 
   function openSearch() {
     location.reset();

@@ -90,7 +90,7 @@ export function MyRoutesScreen() {
         <ScreenHeader
           title={t('common:tabs.myRoutes')}
           onBack={isTab ? undefined : navigation.goBack}
-          trailing={routes && <RouteCounter routeCount={routes.length} />}
+          trailing={routes && <RouteCounter routes={routes} />}
         />
       }
     >

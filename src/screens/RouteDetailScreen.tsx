@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DoubleTapGuard } from '../components/common';
 import { MapLayout } from '../components/map/MapLayout';
 import { FollowPanel } from '../components/route/FollowPanel';
 import { RoutePanel } from '../components/route/RoutePanel';
@@ -29,12 +30,14 @@ export function RouteDetailScreen({
     follow.position,
   );
 
+  const motifName = t(`common:motifs.${route.motifId}`);
   const defaultName = t('route.defaultName', {
-    motif: t(`common:motifs.${route.motifId}`),
+    motif: motifName,
     // The name reaches the GPX file and its file name, where a plain space is expected.
     distance: formatKm(route.distanceKm).replaceAll('\u00A0', ' '),
   });
-  const name = savedRoute?.name ?? route.name ?? defaultName;
+  const givenName = savedRoute?.name ?? route.name;
+  const name = givenName ?? defaultName;
 
   function changeOrientation(nextOrientation: MapOrientation) {
     setOrientation(nextOrientation);
@@ -53,29 +56,38 @@ export function RouteDetailScreen({
   useAndroidBack(follow.isFollowing, stopFollowing);
 
   return (
-    <MapLayout
-      label={t('route.mapLabel', { name })}
-      camera={camera}
-      overlays={overlays}
-      canRecenter
-      topBar={
-        <RouteTopBar
-          orientation={orientation}
-          onOrientationChange={changeOrientation}
-          onBack={() => navigation.goBack()}
-        />
-      }
-    >
-      {follow.isFollowing ? (
-        <FollowPanel
-          name={name}
-          follow={follow}
-          distanceToRouteM={distanceToRouteM}
-          onStop={stopFollowing}
-        />
-      ) : (
-        <RoutePanel route={route} name={name} onFollow={startFollowing} />
-      )}
-    </MapLayout>
+    <>
+      <MapLayout
+        label={t('route.mapLabel', { name })}
+        camera={camera}
+        overlays={overlays}
+        canRecenter
+        topBar={
+          <RouteTopBar
+            orientation={orientation}
+            onOrientationChange={changeOrientation}
+            onBack={() => navigation.goBack()}
+          />
+        }
+      >
+        {follow.isFollowing ? (
+          <FollowPanel
+            name={name}
+            follow={follow}
+            distanceToRouteM={distanceToRouteM}
+            onStop={stopFollowing}
+          />
+        ) : (
+          // The panel's next line has the distance, so the title does not repeat it.
+          <RoutePanel
+            route={route}
+            title={givenName ?? motifName}
+            name={name}
+            onFollow={startFollowing}
+          />
+        )}
+      </MapLayout>
+      <DoubleTapGuard key={String(follow.isFollowing)} />
+    </>
   );
 }

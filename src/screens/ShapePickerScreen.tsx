@@ -8,13 +8,16 @@ import { ModeControl } from '../components/shape/ModeControl';
 import { MotifGrid } from '../components/shape/MotifGrid';
 import { StartRow } from '../components/shape/StartRow';
 import { useIsOnline } from '../hooks/useIsOnline';
+import { useLayout } from '../hooks/useLayout';
 import type { RootStackScreenProps } from '../navigation/types';
 import { useSearchDraftStore } from '../stores/searchDraftStore';
 
 export function ShapePickerScreen({ navigation, route }: RootStackScreenProps<'ShapePicker'>) {
-  const { t } = useTranslation('planner');
+  const { t } = useTranslation(['planner', 'map']);
   const isOnline = useIsOnline();
-  const hasStart = useSearchDraftStore((state) => state.start !== null);
+  const { isShort } = useLayout();
+  const start = useSearchDraftStore((state) => state.start);
+  const startName = start ? (start.placeName ?? t('map:home.pinnedTitle')) : t('picker.noStart');
   const scrollRef = useRef<ScrollView>(null);
   const distanceOffset = useRef(0);
 
@@ -27,7 +30,13 @@ export function ShapePickerScreen({ navigation, route }: RootStackScreenProps<'S
   return (
     <Screen
       scrollRef={scrollRef}
-      header={<ScreenHeader title={t('picker.title')} onBack={navigation.goBack} />}
+      header={
+        <ScreenHeader
+          title={t('picker.title')}
+          detail={isShort ? startName : undefined}
+          onBack={navigation.goBack}
+        />
+      }
       footer={
         <>
           {!isOnline && (
@@ -37,13 +46,16 @@ export function ShapePickerScreen({ navigation, route }: RootStackScreenProps<'S
           )}
           <Button
             label={t('picker.findRoutes')}
-            disabled={!isOnline || !hasStart}
+            disabled={!isOnline || start === null}
             onPress={() => navigation.navigate('Results')}
           />
         </>
       }
     >
-      <StartRow onChange={() => navigation.popTo('Tabs', { screen: 'Map' })} />
+      {/* On a short screen, the header names the start so that the mode stays in view. */}
+      {!isShort && (
+        <StartRow name={startName} onChange={() => navigation.popTo('Tabs', { screen: 'Map' })} />
+      )}
       <MotifGrid onDraw={() => navigation.navigate('Draw')} />
       <View
         onLayout={({ nativeEvent: { layout } }) => {

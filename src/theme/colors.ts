@@ -22,6 +22,10 @@ export const lightColors = {
   landFill: '#F1EEE6',
   /** `cardFill` at 85% opacity. */
   glassFill: '#FFFFFFD9',
+  /** Outlines a surface over the map, where a shadow does not show in dark mode. */
+  glassStroke: '#DEDBD3',
+  /** `accentColor` at 30% opacity. */
+  selectionFill: '#0A63594D',
   scrimFill: '#00000066',
   toastFill: '#18211F',
   toastText: '#F1F4F2',
@@ -49,6 +53,8 @@ export const darkColors: ThemeColors = {
   positionFill: '#74B0FF',
   landFill: '#141B1A',
   glassFill: '#1A2221D9',
+  glassStroke: '#56635F',
+  selectionFill: '#62D9C44D',
   scrimFill: '#00000099',
   toastFill: '#F1F4F2',
   toastText: '#18211F',

@@ -18,6 +18,8 @@ export const sizes = {
 export const breakpoints = {
   wideWidth: 768,
   shortHeight: 700,
+  /** Below this, Home's heading and Sign-in's heart give way to the controls. */
+  compactHeight: 740,
   largeFontScale: 1.3,
   hugeFontScale: 1.6,
 } as const;
@@ -29,6 +31,7 @@ export const durationsMs = {
   camera: 600,
   trace: 900,
   traceStagger: 80,
+  doubleTap: 300,
   skeletonDelay: 200,
   toast: 4000,
 } as const;

@@ -17,6 +17,7 @@ import { OfflineBannerLayout } from '../../../src/components/common/OfflineBanne
 import { useErrorMessage } from '../../../src/hooks/useErrorMessage';
 import { navigationRef } from '../../../src/navigation/navigationRef';
 import { ApiError } from '../../../src/services/api/apiError';
+import { durationsMs } from '../../../src/theme';
 import { renderHookWithProviders, renderWithProviders } from '../../support/renderWithProviders';
 import { createTestConnectivity } from '../../support/testAdapters';
 
@@ -74,6 +75,28 @@ test('a dialog is hidden while another screen covers its own', async () => {
   await act(async () => navigationRef.dispatch(StackActions.push('Test')));
   const visibilities = screen.UNSAFE_getAllByType(Modal).map((modal) => modal.props.visible);
   expect(visibilities).toEqual([false, true]);
+});
+
+describe('a dialog that has just opened', () => {
+  const queryGuard = () =>
+    screen.queryByTestId('double-tap-guard', { includeHiddenElements: true });
+
+  beforeEach(async () => {
+    jest.useFakeTimers();
+    await renderWithProviders(
+      <Dialog isVisible title="Delete this route?" onDismiss={jest.fn()} />,
+    );
+  });
+  afterEach(() => jest.useRealTimers());
+
+  test('is covered against the second tap of a double tap', () => {
+    expect(queryGuard()).toBeOnTheScreen();
+  });
+
+  test('accepts touches after the double-tap interval', async () => {
+    await act(async () => jest.advanceTimersByTime(durationsMs.doubleTap));
+    expect(queryGuard()).toBeNull();
+  });
 });
 
 test('a toast is shown and announced', async () => {

@@ -6,6 +6,7 @@ import { HomeScreen } from '../../../src/screens/HomeScreen';
 import { useSearchDraftStore } from '../../../src/stores/searchDraftStore';
 import { useSettingsStore } from '../../../src/stores/settingsStore';
 import { apiMock } from '../../support/apiMock';
+import { advanceTime } from '../../support/appDriver';
 import { renderApp } from '../../support/renderApp';
 import { renderWithProviders } from '../../support/renderWithProviders';
 import {
@@ -38,7 +39,6 @@ function createStorageWithLastStart() {
 const getButton = (name) => screen.getByRole('button', { name });
 const pressButton = (name) => fireEventAsync.press(getButton(name));
 const tapMap = (coordinate) => act(async () => getMapProps().onPress(coordinate));
-const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 const getPlaceRequests = () => apiMock.history.get.filter(({ url }) => url === '/places');
 const getStart = () => useSearchDraftStore.getState().start;
 

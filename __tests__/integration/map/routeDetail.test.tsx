@@ -69,9 +69,20 @@ beforeEach(() => {
 });
 
 describe('panel', () => {
-  it('names a suggestion after its shape and distance', async () => {
+  it('titles a suggestion with its shape', async () => {
     await renderRoute();
-    expect(screen.getByRole('heading', { name: 'Heart 5.2 km' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Heart' })).toBeOnTheScreen();
+  });
+
+  it('names a suggestion after its shape and distance, with plain spaces', async () => {
+    await renderRoute();
+    const label = screen.getByLabelText(/^Map of the route/).props['aria-label'];
+    expect(label).toBe('Map of the route Heart 5.2 km');
+  });
+
+  it('says that a route within 25 m of the pin starts there', async () => {
+    await renderRoute(createSuggestionView({ ...SUGGESTION, startDistanceM: 2 }, REQUEST));
+    expect(screen.getByText(/^Starts at your pin/)).toBeOnTheScreen();
   });
 
   it('shows the distance, deviation and score', async () => {

@@ -163,6 +163,22 @@ describe('without a result', () => {
     expect(getCurrentScreenName()).toBe(expectedRouteName);
   });
 
+  it('lowers the distance to the longest that fits on Change distance', async () => {
+    await showJob({ ...EMPTY, reason: 'too_long', maxDistanceKm: 3.6 });
+
+    await pressButton('Change distance');
+
+    expect(screen.getByTestId('target-distance')).toHaveTextContent('3 km');
+  });
+
+  it('offers another start once the download budget is exhausted', async () => {
+    await showJob({ status: 'failed', reason: 'download_budget_exhausted' });
+
+    await pressButton('Change start');
+
+    expect(getCurrentScreenName()).toBe('Map');
+  });
+
   it('disables Try again offline', async () => {
     const { adapters } = await showJob({ status: 'failed', reason: 'internal_error' });
 

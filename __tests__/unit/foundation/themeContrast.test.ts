@@ -12,7 +12,7 @@ function pairWithSurfaces(tokens) {
 }
 
 /** Returns the opaque colour of `translucentColor` over a grey of `backdropLevel` (0 to 255). */
-function composite(translucentColor, backdropLevel) {
+function compositeOverGrey(translucentColor, backdropLevel) {
   const { r, g, b, a } = colord(translucentColor).toRgb();
   const blend = (channel) => channel * a + backdropLevel * (1 - a);
   return { r: blend(r), g: blend(g), b: blend(b) };
@@ -55,7 +55,7 @@ describe.each([
     'gives %s text on glass a contrast of 4.5 over black and white',
     (foreground) => {
       const contrasts = [0, 255].map((level) =>
-        colord(colors[foreground]).contrast(composite(colors.glassFill, level)),
+        colord(colors[foreground]).contrast(compositeOverGrey(colors.glassFill, level)),
       );
       expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(4.5);
     },

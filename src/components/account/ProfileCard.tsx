@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { requestSignIn } from '../../stores/signInPromptStore';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
-import { AppText, Icon, PressableScale } from '../common';
+import { AppText, EmailText, Icon, PressableScale } from '../common';
 
 /** Shows the address of a signed-in user, and offers Sign-in to a guest, whose `email` is unset. */
 export function ProfileCard({ email }: { email: string | undefined }) {
@@ -26,7 +26,7 @@ export function ProfileCard({ email }: { email: string | undefined }) {
           <AppText variant="detail" color="secondaryText">
             {t('account.signedInAs')}
           </AppText>
-          <AppText variant="headline">{email}</AppText>
+          <EmailText variant="headline" email={email} />
         </View>
       </View>
     );

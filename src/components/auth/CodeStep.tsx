@@ -10,7 +10,7 @@ import { useVerifyCode, type SentCode } from '../../hooks/useSignInRequests';
 import { hasErrorCode } from '../../services/api/apiError';
 import { CODE_LENGTH } from '../../services/auth/signInRules';
 import { spacing } from '../../theme';
-import { AppText, Button, InlineError } from '../common';
+import { Button, EmailText, InlineError } from '../common';
 import { StepTitle } from './StepTitle';
 import { ResendButton } from './ResendButton';
 import { CodeField } from './CodeField';
@@ -70,9 +70,11 @@ export function CodeStep({ sentCode, resending, onChangeEmail, onSignedIn }: Cod
     <>
       <StepTitle title={t('signIn.codeTitle')}>
         <View style={!isHugeText && styles.emailRow}>
-          <AppText color="secondaryText" style={!isHugeText && styles.email}>
-            {sentCode.email}
-          </AppText>
+          <EmailText
+            email={sentCode.email}
+            color="secondaryText"
+            style={!isHugeText && styles.email}
+          />
           <Button
             variant="plain"
             label={t('common:actions.change')}

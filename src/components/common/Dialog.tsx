@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { KeyboardAvoider } from './KeyboardAvoider';
 
 export interface DialogProps {
@@ -39,7 +40,12 @@ export function Dialog({ isVisible, title, message, onDismiss, children }: Dialo
         pointerEvents="box-none"
         style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
       >
-        <View style={styles.card} accessibilityViewIsModal onAccessibilityEscape={onDismiss}>
+        {/* The card stays on screen while it fades out, but takes no second tap. */}
+        <View
+          style={[styles.card, !isVisible && styles.closingCard]}
+          accessibilityViewIsModal
+          onAccessibilityEscape={onDismiss}
+        >
           <ScrollView
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
@@ -55,6 +61,7 @@ export function Dialog({ isVisible, title, message, onDismiss, children }: Dialo
           </ScrollView>
         </View>
       </KeyboardAvoider>
+      <DoubleTapGuard />
     </Modal>
   );
 }
@@ -78,6 +85,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.panel,
     borderCurve: 'continuous',
   },
+  closingCard: { pointerEvents: 'none' },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xl },
   heading: { gap: spacing.sm, marginBottom: spacing.xs },
 }));

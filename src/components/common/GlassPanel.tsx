@@ -48,7 +48,7 @@ function GlassBackdrop({ radius }: { radius: number }) {
 const useStyles = createThemedStyles((colors) => ({
   panel: {
     borderCurve: 'continuous',
-    borderColor: colors.separatorStroke,
+    borderColor: colors.glassStroke,
     borderWidth: StyleSheet.hairlineWidth,
     boxShadow: floatingShadow,
   },

@@ -13,6 +13,16 @@ interface MotifDrawingProps {
   isDashed?: boolean;
 }
 
+/** Scales `points` from the unit box to a square of side `size`, which includes the stroke. */
+export function scaleMotifPoints(
+  points: readonly UnitPoint[],
+  size: number,
+  strokeWidth: number,
+): [number, number][] {
+  const scaleUnit = (unit: number) => strokeWidth / 2 + unit * (size - strokeWidth);
+  return points.map(([x, y]) => [scaleUnit(x), scaleUnit(y)]);
+}
+
 /** A decorative outline of points in the unit box. */
 export function MotifDrawing({
   points,
@@ -22,12 +32,11 @@ export function MotifDrawing({
   isDashed = false,
 }: MotifDrawingProps) {
   const { colors } = useTheme();
-  const toPoints = (unit: number) => strokeWidth / 2 + unit * (size - strokeWidth);
   return (
     <View aria-hidden>
       <Svg width={size} height={size}>
         <Polyline
-          points={points.map(([x, y]) => `${toPoints(x)},${toPoints(y)}`).join(' ')}
+          points={scaleMotifPoints(points, size, strokeWidth).join(' ')}
           fill="none"
           stroke={colors[color]}
           strokeWidth={strokeWidth}

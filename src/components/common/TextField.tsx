@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { createThemedStyles, radii, sizes, spacing, textStyles, useTheme } from '../../theme';
 import { AppText } from './AppText';
@@ -52,6 +52,7 @@ export function TextField({
       <View
         style={[
           styles.box,
+          !!trailing && styles.boxWithTrailing,
           isFocused && styles.focusedBox,
           !!error && styles.invalidBox,
           inputProps.editable === false && styles.disabledBox,
@@ -61,7 +62,10 @@ export function TextField({
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.secondaryText}
-          selectionColor={colors.accentColor}
+          // iOS makes the highlight translucent by itself, and Android uses the colour as it is.
+          selectionColor={Platform.OS === 'android' ? colors.selectionFill : colors.accentColor}
+          selectionHandleColor={colors.accentColor}
+          cursorColor={colors.accentColor}
           keyboardAppearance={scheme}
           style={styles.input}
           onFocus={(event) => {
@@ -95,14 +99,14 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingLeft: spacing.md,
-    paddingRight: spacing.xs,
+    paddingHorizontal: spacing.md,
     backgroundColor: colors.inputFill,
     borderColor: colors.inputBorder,
     borderWidth: 1,
     borderRadius: radii.field,
     borderCurve: 'continuous',
   },
+  boxWithTrailing: { paddingRight: spacing.xs },
   focusedBox: { borderColor: colors.accentColor, boxShadow: `0 0 0 1px ${colors.accentColor}` },
   invalidBox: {
     borderColor: colors.destructiveColor,

@@ -4,6 +4,8 @@ export * from './ButtonRow';
 export * from './Chip';
 export * from './ConfirmDialog';
 export * from './Dialog';
+export * from './DoubleTapGuard';
+export * from './EmailText';
 export * from './GlassPanel';
 export { Grid } from './Grid';
 export * from './Icon';

@@ -40,15 +40,17 @@ export const ExampleCard = memo(function ExampleCard({ example, width, onOpen }:
         <View style={StyleSheet.absoluteFill} aria-hidden>
           <DotGrid size={drawingWidth} />
         </View>
-        <RouteDrawing
-          coordinates={example.coordinates}
-          bearing={example.uprightBearing}
-          width={drawingWidth}
-          height={Math.round(drawingWidth / DRAWING_ASPECT_RATIO)}
-          padding={spacing.xl}
-          strokeWidth={4}
-          hasCasing
-        />
+        <View>
+          <RouteDrawing
+            coordinates={example.coordinates}
+            bearing={example.uprightBearing}
+            width={drawingWidth}
+            height={Math.round(drawingWidth / DRAWING_ASPECT_RATIO)}
+            padding={spacing.xl}
+            strokeWidth={4}
+            hasCasing
+          />
+        </View>
         <View style={styles.needle}>
           <NorthNeedle bearing={example.uprightBearing} />
         </View>

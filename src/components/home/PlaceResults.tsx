@@ -50,7 +50,7 @@ function SearchMessage({ icon, message, action }: SearchMessageProps) {
       <AppText color="secondaryText" align="center">
         {message}
       </AppText>
-      {action && <Button variant="secondary" {...action} />}
+      {action && <Button variant="secondary" style={styles.action} {...action} />}
     </View>
   );
 }
@@ -122,6 +122,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.separatorStroke,
   },
   credit: { marginTop: spacing.md },
+  action: { marginTop: spacing.xs, paddingHorizontal: spacing.xxl },
   message: {
     alignSelf: 'center',
     alignItems: 'center',

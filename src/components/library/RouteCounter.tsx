@@ -1,14 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MAX_ROUTE_COUNT } from '../../services/savedRoutes/savedRoute';
+import {
+  isAtRouteLimit,
+  MAX_ROUTE_COUNT,
+  type SavedRoute,
+} from '../../services/savedRoutes/savedRoute';
 import { breakpoints, createThemedStyles, radii, spacing } from '../../theme';
 import { AppText } from '../common';
 
-export function RouteCounter({ routeCount }: { routeCount: number }) {
+export function RouteCounter({ routes }: { routes: SavedRoute[] }) {
   const { t } = useTranslation('library');
   const styles = useStyles();
-  const isFull = routeCount >= MAX_ROUTE_COUNT;
+  const routeCount = routes.length;
+  const isFull = isAtRouteLimit(routes);
 
   return (
     <View

@@ -30,10 +30,11 @@ export function SaveRouteTile({ route, name }: SaveRouteTileProps) {
   return (
     <>
       <ActionTile
+        variant={isSaved ? 'done' : 'secondary'}
         icon={isSaved ? 'bookmark' : 'bookmark-outline'}
         label={isSaved ? t('save.saved') : t('common:actions.save')}
         isBusy={flow.isSaving && flow.step === 'idle'}
-        disabled={isSaved || !isOnline}
+        disabled={!isSaved && !isOnline}
         onPress={() => void flow.start()}
       />
       <Dialog

@@ -9,6 +9,7 @@ export function PanelContent({ children }: { children: ReactNode }) {
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       persistentScrollbar
       style={styles.scrollView}
       contentContainerStyle={styles.content}

@@ -19,6 +19,7 @@ export function SearchContent({ request, state, isSlow, restartSearch }: Search)
   const navigation = useStackNavigation();
   const isOnline = useIsOnline();
   const setMode = useSearchDraftStore((draft) => draft.setMode);
+  const setTargetKm = useSearchDraftStore((draft) => draft.setTargetKm);
   const points = getMotifPoints(request.motifId, request.customPoints);
 
   const goBack = () => navigation.goBack();
@@ -26,6 +27,12 @@ export function SearchContent({ request, state, isSlow, restartSearch }: Search)
 
   function openRoute(suggestion: Suggestion, routeRequest: RouteRequest) {
     navigation.navigate('RouteDetail', { route: createSuggestionView(suggestion, routeRequest) });
+  }
+
+  /** With `maxDistanceKm`, the picker opens at the longest whole distance that fits. */
+  function changeDistance(maxDistanceKm: number | null) {
+    if (maxDistanceKm !== null) setTargetKm(Math.floor(maxDistanceKm));
+    navigation.popTo('ShapePicker', { section: 'distance' });
   }
 
   function searchWithTrails() {
@@ -63,7 +70,7 @@ export function SearchContent({ request, state, isSlow, restartSearch }: Search)
             openRoute(suggestion, { ...request, motifId, targetKm })
           }
           onChangeStart={changeStart}
-          onChangeDistance={() => navigation.popTo('ShapePicker', { section: 'distance' })}
+          onChangeDistance={() => changeDistance(state.maxDistanceKm)}
           onChangeShape={() => navigation.popTo('ShapePicker', { section: 'shape' })}
         />
       );
@@ -85,7 +92,12 @@ export function SearchContent({ request, state, isSlow, restartSearch }: Search)
           body={t(`failed.causes.${state.cause}`)}
           points={points}
         >
-          <RetryButton onPress={restartSearch} />
+          {state.cause === 'download_budget_exhausted' ? (
+            // A retry at this start fails until the next day.
+            <Button label={t('results.changeStart')} onPress={changeStart} />
+          ) : (
+            <RetryButton onPress={restartSearch} />
+          )}
           {backButton}
         </MessageView>
       );

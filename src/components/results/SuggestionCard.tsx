@@ -14,7 +14,6 @@ const MARK_ICONS: Record<SuggestionMark, IconName> = {
   closest: 'location',
   upright: 'arrow-up',
 };
-const AT_PIN_RADIUS_M = 25;
 const SCORE_BAR_HEIGHT = 4;
 
 interface SuggestionCardProps {
@@ -34,14 +33,11 @@ export function SuggestionCard({
 }: SuggestionCardProps) {
   const { t } = useTranslation(['planner', 'map']);
   const styles = useStyles();
-  const { formatKm, formatSpokenKm, formatMeters, formatPercent } = useFormatters();
+  const { formatKm, formatSpokenKm, formatStartDistance, formatPercent } = useFormatters();
   const { coordinates, uprightBearing, distanceKm, deviationPct, score, startDistanceM } =
     suggestion;
 
-  const startText =
-    startDistanceM < AT_PIN_RADIUS_M
-      ? t('card.startsAtPin')
-      : t('map:route.startsAway', { distance: formatMeters(startDistanceM) });
+  const startText = formatStartDistance(startDistanceM);
   const spokenSummary = t('card.spokenSummary', {
     motif: motifName,
     distance: formatSpokenKm(distanceKm),
@@ -81,7 +77,8 @@ export function SuggestionCard({
               <Chip
                 key={mark}
                 label={t(`card.marks.${mark}`)}
-                icon={MARK_ICONS[mark]}
+                // Without their icons, two chips can share a line.
+                icon={marks.length === 1 ? MARK_ICONS[mark] : undefined}
                 tone={mark === 'bestMatch' ? 'accent' : 'neutral'}
               />
             ))}

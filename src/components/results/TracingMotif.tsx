@@ -11,10 +11,10 @@ import Animated, {
 import Svg, { Path } from 'react-native-svg';
 
 import type { UnitPoint } from '../../geometry/motifs';
-import { measureLength, type Point } from '../../geometry/stroke/polyline';
+import { measureLength } from '../../geometry/stroke/polyline';
 import { useReduceMotion } from '../../hooks/useReduceMotion';
 import { useTheme } from '../../theme';
-import { MotifDrawing } from '../common';
+import { MotifDrawing, scaleMotifPoints } from '../common';
 import { DrawingSurface } from '../shape/DrawingSurface';
 
 const STROKE_WIDTH = 6;
@@ -35,8 +35,7 @@ interface TracingMotifProps {
 function RepeatingTrace({ points, size }: Omit<TracingMotifProps, 'isPaused'>) {
   const { colors } = useTheme();
   const cycle = useSharedValue(0);
-  const scaleUnit = (unit: number) => STROKE_WIDTH / 2 + unit * (size - STROKE_WIDTH);
-  const linePoints = points.map(([x, y]): Point => [scaleUnit(x), scaleUnit(y)]);
+  const linePoints = scaleMotifPoints(points, size, STROKE_WIDTH);
   const length = measureLength(linePoints);
 
   useEffect(() => {

@@ -7,6 +7,7 @@ import { AppText, Icon, PressableScale, Spinner, type IconName } from '../common
 const VARIANT_COLORS = {
   primary: { fill: 'accentColor', text: 'onAccentText' },
   secondary: { fill: 'accentFill', text: 'accentColor' },
+  done: { fill: 'inputFill', text: 'accentColor' },
   disabled: { fill: 'inputFill', text: 'secondaryText' },
 } as const;
 
@@ -14,7 +15,8 @@ interface ActionTileProps {
   icon: IconName;
   label: string;
   onPress: () => void;
-  variant?: 'primary' | 'secondary';
+  /** `done` is for an action that has been completed, and ignores presses. */
+  variant?: 'primary' | 'secondary' | 'done';
   /** Shows a spinner in place of the icon and ignores presses. */
   isBusy?: boolean;
   disabled?: boolean;
@@ -38,7 +40,7 @@ export function ActionTile({
     <PressableScale
       aria-label={label}
       aria-busy={isBusy}
-      disabled={disabled || isBusy}
+      disabled={disabled || isBusy || variant === 'done'}
       style={[
         styles.tile,
         isHugeText ? styles.stackedTile : styles.rowTile,

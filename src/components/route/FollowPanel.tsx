@@ -9,6 +9,7 @@ import { fontFamilies, sizes, spacing } from '../../theme';
 import { AppText, Button, Icon, Spinner } from '../common';
 import { LocationNotice } from '../map/LocationNotice';
 import { PanelContent } from '../map/PanelContent';
+import { RouteTitle } from './RouteTitle';
 
 /** Covers the width of a street and the usual error of a GPS fix. */
 const ON_ROUTE_TOLERANCE_M = 30;
@@ -54,9 +55,7 @@ export function FollowPanel({ name, follow, distanceToRouteM, onStop }: FollowPa
     <PanelContent>
       <View style={[styles.header, !isLargeText && styles.headerRow]}>
         <View style={styles.summary}>
-          <AppText variant="title" isHeading numberOfLines={2}>
-            {name}
-          </AppText>
+          <RouteTitle name={name} />
           {follow.problem === null && <PositionStatus distanceToRouteM={distanceToRouteM} />}
         </View>
         <Button label={t('follow.stop')} onPress={onStop} style={styles.stopButton} />

@@ -13,7 +13,8 @@ const NO_BREAK_SPACE = '\u00A0';
 /** The route's figures, and what a runner will meet on it. Unknown and zero values are omitted. */
 export function RouteFacts({ route }: { route: RouteView }) {
   const { t } = useTranslation('map');
-  const { formatKm, formatSpokenKm, formatMeters, formatPercent } = useFormatters();
+  const { formatKm, formatSpokenKm, formatMeters, formatStartDistance, formatPercent } =
+    useFormatters();
   const { isLargeText } = useLayout();
   const { distanceKm, deviationPct, details, coordinates, kind } = route;
 
@@ -38,7 +39,7 @@ export function RouteFacts({ route }: { route: RouteView }) {
   }
 
   function describeDistance(
-    key: 'startsAway' | 'endsAway' | 'steps' | 'tunnels' | 'mainRoads',
+    key: 'endsAway' | 'steps' | 'tunnels' | 'mainRoads',
     distanceM: number | null | undefined,
   ) {
     if (!distanceM || distanceM < 1) return null;
@@ -46,7 +47,7 @@ export function RouteFacts({ route }: { route: RouteView }) {
   }
 
   const notes = [
-    describeDistance('startsAway', details?.startDistanceM),
+    details && formatStartDistance(details.startDistanceM),
     describeDistance('endsAway', getFinishDistanceM(coordinates)),
     details && t('route.turns', { count: details.turnCount }),
     describeDistance('steps', details?.stepsM),

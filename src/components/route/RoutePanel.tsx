@@ -4,31 +4,32 @@ import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import type { RouteView } from '../../services/routes/routeView';
 import { spacing } from '../../theme';
-import { AppText, Notice } from '../common';
+import { Notice } from '../common';
 import { ExportRouteTile } from '../library/ExportRouteTile';
 import { SavedRouteButtons } from '../library/SavedRouteButtons';
 import { SaveRouteTile } from '../library/SaveRouteTile';
 import { PanelContent } from '../map/PanelContent';
 import { ActionTile } from './ActionTile';
 import { RouteFacts } from './RouteFacts';
+import { RouteTitle } from './RouteTitle';
 
 interface RoutePanelProps {
   route: RouteView;
+  title: string;
+  /** What the route is called when it is saved or exported. */
   name: string;
   onFollow: () => void;
 }
 
 /** Route detail's panel. The safety notice precedes Follow, so it is seen even when this scrolls. */
-export function RoutePanel({ route, name, onFollow }: RoutePanelProps) {
+export function RoutePanel({ route, title, name, onFollow }: RoutePanelProps) {
   const { t } = useTranslation('map');
   const { isHugeText } = useLayout();
   return (
     <PanelContent>
       <View style={styles.summary}>
         <View style={styles.titleRow}>
-          <AppText variant="title" isHeading numberOfLines={2} style={styles.title}>
-            {name}
-          </AppText>
+          <RouteTitle name={title} />
           <View style={styles.titleButtons}>
             <SavedRouteButtons route={route} />
           </View>
@@ -53,7 +54,6 @@ export function RoutePanel({ route, name, onFollow }: RoutePanelProps) {
 const styles = StyleSheet.create({
   summary: { gap: 2 },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start' },
-  title: { flex: 1 },
   // The negative margins keep the row as high as its title, with or without the buttons.
   titleButtons: { flexDirection: 'row', marginVertical: -10, marginRight: -spacing.sm },
   tiles: { gap: spacing.sm },

@@ -2,16 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLayout } from '../../hooks/useLayout';
-import { useSearchDraftStore } from '../../stores/searchDraftStore';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { AppText, Button, Icon } from '../common';
 
-export function StartRow({ onChange }: { onChange: () => void }) {
-  const { t } = useTranslation(['planner', 'common', 'map']);
+export function StartRow({ name, onChange }: { name: string; onChange: () => void }) {
+  const { t } = useTranslation(['planner', 'common']);
   const styles = useStyles();
   const { isHugeText } = useLayout();
-  const start = useSearchDraftStore((state) => state.start);
-  const name = start ? (start.placeName ?? t('map:home.pinnedTitle')) : t('picker.noStart');
 
   return (
     <View style={[styles.card, !isHugeText && styles.row]}>
