@@ -95,3 +95,24 @@ test('probes again on returning to the foreground', async () => {
   await jest.advanceTimersByTimeAsync(0);
   expect(isOnline()).toBe(true);
 });
+
+test('recovers from a reconnection in the background that the device never reports', async () => {
+  await startMonitor(createTestConnectivity(false));
+  focusManager.setFocused(false);
+
+  focusManager.setFocused(true);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(isOnline()).toBe(true);
+});
+
+test('probes once on returning to the foreground without a connection', async () => {
+  apiMock.onGet('/health').networkError();
+  await startMonitor(createTestConnectivity(false));
+  focusManager.setFocused(false);
+
+  focusManager.setFocused(true);
+  await jest.advanceTimersByTimeAsync(10 * PROBE_INTERVAL_MS);
+
+  expect(countProbes()).toBe(1);
+});

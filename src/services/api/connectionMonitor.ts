@@ -28,7 +28,7 @@ async function checkServerReachable(): Promise<boolean> {
  * Keeps `useConnectionStore` and react-query's online state current.
  *
  * The server is probed at start, on reconnecting, on returning to the foreground and after a
- * failed request. While it is unreachable, the probe repeats every `PROBE_INTERVAL_MS`.
+ * failed request. While only the server is unreachable, the probe repeats every `PROBE_INTERVAL_MS`.
  * Returns the function that stops monitoring.
  */
 export function startConnectionMonitor(connectivity: ConnectivityAdapter): () => void {
@@ -42,12 +42,16 @@ export function startConnectionMonitor(connectivity: ConnectivityAdapter): () =>
 
   async function probeServer(): Promise<void> {
     cancelProbe();
-    if (!useConnectionStore.getState().isDeviceConnected || !focusManager.isFocused()) return;
+    if (!focusManager.isFocused()) return;
     const probeId = latestProbeId;
     const isServerReachable = await checkServerReachable();
     if (probeId !== latestProbeId) return;
-    useConnectionStore.setState({ isServerReachable });
-    if (!isServerReachable) retryTimer = setTimeout(probeServer, PROBE_INTERVAL_MS);
+    // iOS reports no change that happened in the background, so a response overrules the adapter.
+    const isDeviceConnected = isServerReachable || useConnectionStore.getState().isDeviceConnected;
+    useConnectionStore.setState({ isDeviceConnected, isServerReachable });
+    if (isDeviceConnected && !isServerReachable) {
+      retryTimer = setTimeout(probeServer, PROBE_INTERVAL_MS);
+    }
   }
 
   const interceptorId = apiClient.interceptors.response.use(undefined, (error: unknown) => {
@@ -63,7 +67,8 @@ export function startConnectionMonitor(connectivity: ConnectivityAdapter): () =>
     focusManager.subscribe(() => void probeServer()),
     connectivity.subscribe((isDeviceConnected) => {
       useConnectionStore.setState({ isDeviceConnected });
-      void probeServer();
+      if (isDeviceConnected) void probeServer();
+      else cancelProbe();
     }),
   ];
 
