@@ -28,7 +28,7 @@ const MODAL_OPTIONS: NativeStackNavigationOptions = {
   gestureDirection: 'vertical',
 };
 
-// From iOS 26 a swipe anywhere goes back, which would compete with the slider and the canvas.
+// From iOS 26 a swipe anywhere goes back, which would compete with a screen's own drag gestures.
 const DRAG_OPTIONS: NativeStackNavigationOptions = { fullScreenGestureEnabled: false };
 
 export function RootNavigator() {
@@ -43,8 +43,8 @@ export function RootNavigator() {
         <Stack.Screen name="ShapePicker" component={ShapePickerScreen} options={DRAG_OPTIONS} />
         <Stack.Screen name="Draw" component={DrawScreen} options={DRAG_OPTIONS} />
         <Stack.Screen name="Results" component={ResultsScreen} />
-        <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
-        <Stack.Screen name="ManageRoutes" component={MyRoutesScreen} />
+        <Stack.Screen name="RouteDetail" component={RouteDetailScreen} options={DRAG_OPTIONS} />
+        <Stack.Screen name="ManageRoutes" component={MyRoutesScreen} options={DRAG_OPTIONS} />
         <Stack.Screen name="SignIn" component={SignInScreen} options={MODAL_OPTIONS} />
       </Stack.Navigator>
     </NavigationContainer>
