@@ -41,6 +41,15 @@ test('getCurrentPosition converts the fix', async () => {
   expect(await nativeLocation.getCurrentPosition()).toEqual(POSITION);
 });
 
+test("getCurrentPosition does not depend on Android's location accuracy dialog", async () => {
+  jest.mocked(Location.getCurrentPositionAsync).mockResolvedValue(FIX);
+
+  await nativeLocation.getCurrentPosition();
+
+  const [options] = jest.mocked(Location.getCurrentPositionAsync).mock.lastCall;
+  expect(options.mayShowUserSettingsDialog).toBe(false);
+});
+
 test('watchPosition reports each fix', async () => {
   const { emitFix, onPosition } = await startWatching();
   emitFix(FIX);

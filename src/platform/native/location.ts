@@ -3,11 +3,18 @@ import { Linking } from 'react-native';
 
 import type { DevicePosition, LocationAdapter, LocationPermission } from '../adapters';
 
+// With Google's location accuracy service off, Android would offer to turn it on and fail if the
+// user declines, although GPS alone gives a position.
+const FIX_OPTIONS: Location.LocationOptions = {
+  accuracy: Location.Accuracy.High,
+  mayShowUserSettingsDialog: false,
+};
+
 const WATCH_OPTIONS: Location.LocationOptions = {
+  ...FIX_OPTIONS,
   accuracy: Location.Accuracy.Highest,
   distanceInterval: 2,
   timeInterval: 1000,
-  mayShowUserSettingsDialog: false,
 };
 
 function toPermission(response: Location.LocationPermissionResponse): LocationPermission {
@@ -33,8 +40,7 @@ export const nativeLocation: LocationAdapter = {
   hasServicesEnabled: () => Location.hasServicesEnabledAsync(),
 
   async getCurrentPosition() {
-    const location = await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High });
-    return toDevicePosition(location);
+    return toDevicePosition(await Location.getCurrentPositionAsync(FIX_OPTIONS));
   },
 
   async watchPosition(onPosition, onError) {
