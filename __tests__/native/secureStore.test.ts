@@ -31,3 +31,11 @@ test('removes an item', async () => {
   await nativeSecureStore.removeItem('session');
   expect(SecureStore.deleteItemAsync).toHaveBeenCalledWith('session', expect.anything());
 });
+
+test('does not read an item whose removal failed', async () => {
+  await nativeSecureStore.setItem('session', 'stored');
+  jest.mocked(SecureStore.deleteItemAsync).mockRejectedValueOnce(new Error('Keychain unavailable'));
+  await nativeSecureStore.removeItem('session').catch(() => undefined);
+
+  expect(await nativeSecureStore.getItem('session')).toBeNull();
+});

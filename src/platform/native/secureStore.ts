@@ -22,5 +22,9 @@ export const nativeSecureStore: SecureStoreAdapter = {
     writtenKeys.set(key, true);
   },
 
-  removeItem: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
+  removeItem(key) {
+    // If the deletion fails or is interrupted, the next `getItem` discards the item.
+    writtenKeys.remove(key);
+    return SecureStore.deleteItemAsync(key, OPTIONS);
+  },
 };
