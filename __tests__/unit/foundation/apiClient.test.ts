@@ -9,7 +9,7 @@ test('returns the response body', async () => {
 
 test('encodes path parameters', async () => {
   apiMock.onDelete().reply(204);
-  await requestApi('delete', '/search/{jobId}', { path: { jobId: '../account?x' } });
+  await requestApi('delete', '/search/{id}', { path: { id: '../account?x' } });
   expect(apiMock.history.delete[0].url).toBe('/search/..%2Faccount%3Fx');
 });
 

@@ -7,7 +7,7 @@ import { createMemoryStorage } from '../../support/testAdapters';
 jest.mock('expo-localization');
 
 /** Starts with a fresh store, as a new launch does, on a device that prefers `languageCodes`. */
-async function launch(storage, languageCodes = ['en']) {
+async function launchApp(storage, languageCodes = ['en']) {
   jest.mocked(getLocales).mockReturnValue(languageCodes.map((languageCode) => ({ languageCode })));
   await restoreSettings(createMemoryStorage());
   useSettingsStore.setState(useSettingsStore.getInitialState());
@@ -16,46 +16,46 @@ async function launch(storage, languageCodes = ['en']) {
 }
 
 test('uses the first device language that the app supports', async () => {
-  expect((await launch(createMemoryStorage(), ['sv', 'de', 'en'])).language).toBe('de');
+  expect((await launchApp(createMemoryStorage(), ['sv', 'de', 'en'])).language).toBe('de');
 });
 
 test('falls back to English when no device language is supported', async () => {
-  expect((await launch(createMemoryStorage(), ['sv'])).language).toBe('en');
+  expect((await launchApp(createMemoryStorage(), ['sv'])).language).toBe('en');
 });
 
 test('follows a changed device language until the user chooses one', async () => {
   const storage = createMemoryStorage();
-  await launch(storage, ['de']);
-  expect((await launch(storage, ['it'])).language).toBe('it');
+  await launchApp(storage, ['de']);
+  expect((await launchApp(storage, ['it'])).language).toBe('it');
 });
 
 test('keeps the chosen language across launches', async () => {
   const storage = createMemoryStorage();
-  (await launch(storage)).setLanguage('fr');
-  expect((await launch(storage, ['de'])).language).toBe('fr');
+  (await launchApp(storage)).setLanguage('fr');
+  expect((await launchApp(storage, ['de'])).language).toBe('fr');
 });
 
 test('switches the translations when the language is set', async () => {
-  (await launch(createMemoryStorage())).setLanguage('es');
+  (await launchApp(createMemoryStorage())).setLanguage('es');
   expect(i18n.t('actions.cancel')).toBe('Cancelar');
 });
 
 test('keeps only the coordinates of the last start across launches', async () => {
   const storage = createMemoryStorage();
-  (await launch(storage)).setLastStart({ lat: 47.07, lon: 15.44, placeName: 'Graz' });
-  expect((await launch(storage)).lastStart).toEqual({ lat: 47.07, lon: 15.44 });
+  (await launchApp(storage)).setLastStart({ lat: 47.07, lon: 15.44, placeName: 'Graz' });
+  expect((await launchApp(storage)).lastStart).toEqual({ lat: 47.07, lon: 15.44 });
 });
 
 test('reads settings stored in format version 1', async () => {
   const settings = '{"state":{"chosenLanguage":"it","lastStart":{"lat":1,"lon":2}},"version":1}';
-  expect(await launch(createMemoryStorage({ settings }))).toMatchObject({
+  expect(await launchApp(createMemoryStorage({ settings }))).toMatchObject({
     language: 'it',
     lastStart: { lat: 1, lon: 2 },
   });
 });
 
 test('starts with the defaults when the stored settings are corrupt', async () => {
-  expect(await launch(createMemoryStorage({ settings: '{"state":' }), ['de'])).toMatchObject({
+  expect(await launchApp(createMemoryStorage({ settings: '{"state":' }), ['de'])).toMatchObject({
     language: 'de',
     lastStart: null,
   });

@@ -4,10 +4,10 @@ import { ApiError } from './apiError';
 
 const MAX_RETRY_COUNT = 2;
 
-/** A missing response or a server error may pass; a refusal (4xx) will not. */
+/** A missing response or a server error may pass; a refusal (4xx or Retry-After) will not yet. */
 function shouldRetryQuery(failureCount: number, error: unknown): boolean {
-  const isTransient = error instanceof ApiError && (error.status === null || error.status >= 500);
-  return isTransient && failureCount < MAX_RETRY_COUNT;
+  if (!(error instanceof ApiError) || error.retryAfterS !== null) return false;
+  return (error.status === null || error.status >= 500) && failureCount < MAX_RETRY_COUNT;
 }
 
 export const queryClient = new QueryClient({

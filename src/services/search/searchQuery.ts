@@ -9,7 +9,6 @@ import { isJobActive, isJobAhead, type SearchJob, type SearchRequest } from './s
 const POLL_INTERVAL_MS = 3000;
 export const SLOW_SEARCH_MS = 180_000;
 export const SEARCH_TIMEOUT_MS = 300_000;
-const MAX_RETRY_COUNT = 2;
 
 export interface SearchProgress {
   job: SearchJob;
@@ -38,6 +37,7 @@ function cancelJob(jobId: string): void {
   requestApi('delete', '/search/{id}', { path: { id: jobId } }).catch(() => undefined);
 }
 
+/** The client's job id makes it safe for the query to repeat this after a lost response. */
 async function submitJob(request: SearchRequest, signal: AbortSignal): Promise<SearchProgress> {
   // The request is not aborted: a cancellation that overtook it would leave the job running.
   const job = await requestApi('post', '/search', { body: request });
@@ -57,12 +57,6 @@ async function pollJob(
   // event that arrived while it was in flight.
   const isStale = latest !== progress && !isJobAhead(job, latest.job);
   return isStale ? latest : { ...latest, job };
-}
-
-/** A lost response or a server error. The client's job id makes it safe to repeat a submission. */
-function isRetryable(error: Error): boolean {
-  if (!(error instanceof ApiError) || error.retryAfterS !== null) return false;
-  return error.status === null || error.status >= 500;
 }
 
 /**
@@ -92,7 +86,6 @@ export function createSearchQuery(request: SearchRequest) {
     },
     enabled: (query) => isSearchPending(query.state),
     refetchInterval: POLL_INTERVAL_MS,
-    retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isRetryable(error),
     gcTime: 0,
   });
 }
