@@ -44,7 +44,7 @@ export async function startApiServer() {
   launcher.stderr.pipe(log, { end: false });
   const exited = once(launcher, 'exit');
 
-  async function stop() {
+  async function stopServer() {
     launcher.kill('SIGTERM');
     await exited;
     await dropDatabase(databaseUrl);
@@ -58,8 +58,8 @@ export async function startApiServer() {
     });
   });
   if (!isReady) {
-    await Promise.allSettled([stop()]);
+    await Promise.allSettled([stopServer()]);
     throw new Error(`The development server exited with code ${launcher.exitCode}; see ${logPath}`);
   }
-  return { url: `http://127.0.0.1:${port}`, stop };
+  return { url: `http://127.0.0.1:${port}`, stop: stopServer };
 }

@@ -8,9 +8,15 @@ from psycopg2 import sql
 from psycopg2.extensions import parse_dsn
 
 database_url = sys.argv[1]
-database_name = sql.Identifier(parse_dsn(database_url)["dbname"])
+database_name = parse_dsn(database_url)["dbname"]
 
 with closing(psycopg2.connect(database_url, dbname="postgres")) as connection:
     connection.autocommit = True
-    statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(database_name)
-    connection.cursor().execute(statement)
+    cursor = connection.cursor()
+    # WITH (FORCE) would need a superuser whenever autovacuum is connected.
+    cursor.execute(
+        "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+        " WHERE datname = %s AND usename = current_user",
+        [database_name],
+    )
+    cursor.execute(sql.SQL("DROP DATABASE IF EXISTS {}").format(sql.Identifier(database_name)))

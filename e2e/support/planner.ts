@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { openApp, pressButton } from './app';
@@ -52,6 +52,14 @@ export function getSuggestionCards(page: Page): Locator {
 
 export async function waitForSuggestions(page: Page): Promise<void> {
   await getSuggestionCards(page).first().waitFor({ timeout: SEARCH_TIMEOUT_MS });
+}
+
+/** Expects 1 to 6 cards, each with its distance, deviation and score in English. */
+export async function expectSuggestionCards(page: Page): Promise<void> {
+  await waitForSuggestions(page);
+  const cardTexts = await getSuggestionCards(page).allTextContents();
+  expect(cardTexts.length).toBeLessThanOrEqual(6);
+  for (const text of cardTexts) expect(text).toMatch(/\d\skm.*\d% off target.*Match \d+\/100/);
 }
 
 /** Presses Find routes and returns the response to the submission. */
