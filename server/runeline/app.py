@@ -21,6 +21,7 @@ from runeline.path_data.commands import regions_cli
 from runeline.places.commands import places_cli
 from runeline.places.views import blueprint as places_blueprint
 from runeline.rate_limits import init_rate_limits
+from runeline.responses import forbid_caching
 from runeline.saved_routes.views import blueprint as saved_routes_blueprint
 from runeline.search.live_updates import init_live_updates
 from runeline.search.views import blueprint as search_blueprint
@@ -35,6 +36,7 @@ def create_command_app(database_url: str | None = None) -> APIFlask:
     app.security_schemes = SECURITY_SCHEMES
     init_database(app, database_url or load_settings(CommandSettings).database_url)
     init_errors(app)
+    app.after_request(forbid_caching)
     app.register_blueprint(examples_blueprint)
     app.register_blueprint(places_blueprint)
     app.register_blueprint(auth_blueprint)

@@ -11,3 +11,13 @@ def build_conditional_response(json_body: bytes) -> Response:
     response.set_etag(generate_etag(json_body), weak=True)
     response.make_conditional(request)
     return response
+
+
+def forbid_caching(response: Response) -> Response:
+    """Keep a response out of HTTP caches, unless its view has set Cache-Control.
+
+    iOS stores a response without that header on disk and reuses it. Tokens and search text would
+    outlive sign-out, and GET /health would succeed without a connection.
+    """
+    response.headers.setdefault("Cache-Control", "no-store")
+    return response

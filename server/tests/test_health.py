@@ -17,6 +17,10 @@ def test_health_without_worker_is_200_and_not_ready(client):
     assert (response.status_code, response.json) == (200, {"workerReady": False})
 
 
+def test_health_is_not_cacheable(client):
+    assert client.get("/health").headers["Cache-Control"] == "no-store"
+
+
 def test_health_with_worker_heartbeat_is_ready(client):
     register_worker(uuid.uuid4())
 

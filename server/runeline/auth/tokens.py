@@ -77,12 +77,6 @@ def refuse_token(message: str) -> Response:
     return build_error_response(UnauthorizedError(message))
 
 
-def forbid_caching(response: Response) -> Response:
-    """Keep tokens and routes out of the phone's HTTP cache, where they would outlive sign-out."""
-    response.cache_control.no_store = True
-    return response
-
-
 def init_tokens(app: Flask) -> None:
     app.config["JWT_DECODE_LEEWAY"] = CLOCK_SKEW_S
     manager = JWTManager(app)

@@ -15,7 +15,6 @@ from runeline.auth.tokens import (
     ACCESS_TOKEN,
     REFRESH_TOKEN,
     create_session_body,
-    forbid_caching,
     get_current_session,
     require_access_token,
     require_refresh_token,
@@ -24,7 +23,6 @@ from runeline.auth.users import delete_user, get_or_create_user
 from runeline.database import db
 
 blueprint = APIBlueprint("auth", __name__, tag="Accounts", template_folder="templates")
-blueprint.after_request(forbid_caching)
 
 
 @blueprint.post("/auth/code")

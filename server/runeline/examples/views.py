@@ -23,4 +23,7 @@ def serialise_examples() -> bytes:
 @blueprint.doc(responses={304: "The ETag still matches"})
 def list_examples() -> Response:
     """Return the example routes, grouped by town. Data © OpenStreetMap contributors, ODbL."""
-    return build_conditional_response(serialise_examples())
+    response = build_conditional_response(serialise_examples())
+    # The phone's HTTP cache may keep this public list, and revalidates it with the ETag.
+    response.cache_control.no_cache = True
+    return response

@@ -8,7 +8,6 @@ from flask import Response
 
 from runeline.auth.tokens import (
     ACCESS_TOKEN,
-    forbid_caching,
     get_current_session,
     require_access_token,
 )
@@ -24,7 +23,6 @@ from runeline.saved_routes.responses import (
 from runeline.saved_routes.schemas import GpxRequest, NewRoute, RouteRename, SavedRouteBody
 
 blueprint = APIBlueprint("saved_routes", __name__, tag="Saved routes")
-blueprint.after_request(forbid_caching)
 
 
 @blueprint.get("/routes")

@@ -20,8 +20,7 @@ blueprint = APIBlueprint("search", __name__, url_prefix="/search")
 
 
 def build_job_response(job: Job, status_code: int = 200) -> Response:
-    headers = {"Cache-Control": "no-store"}
-    return Response(serialise_job(job), status_code, headers, mimetype="application/json")
+    return Response(serialise_job(job), status_code, mimetype="application/json")
 
 
 def require_job(job_id: UUID) -> Job:
