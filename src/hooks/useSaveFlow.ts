@@ -56,13 +56,13 @@ export function useSaveFlow(route: RouteView, onSaved: () => void) {
   });
   const submittedName = saving.variables ?? '';
 
-  async function start(): Promise<void> {
+  async function startSaving(): Promise<void> {
     if (!(await ensureSignedIn('save'))) return;
     saving.reset();
     setStep('name');
   }
 
-  async function submit(name: string): Promise<void> {
+  async function submitName(name: string): Promise<void> {
     // The session may have ended while the dialog was open.
     if (await ensureSignedIn('save')) saving.mutate(name);
   }
@@ -88,9 +88,9 @@ export function useSaveFlow(route: RouteView, onSaved: () => void) {
     submittedName,
     isSaving: saving.isPending,
     error: isSessionEndedError(saving.error) ? null : saving.error,
-    start,
-    submit,
+    startSaving,
+    submitName,
     openMyRoutes,
-    dismiss: () => setStep('idle'),
+    dismissDialog: () => setStep('idle'),
   };
 }

@@ -35,26 +35,30 @@ export function SaveRouteTile({ route, name }: SaveRouteTileProps) {
         label={isSaved ? t('save.saved') : t('common:actions.save')}
         isBusy={flow.isSaving && flow.step === 'idle'}
         disabled={!isSaved && !isOnline}
-        onPress={() => void flow.start()}
+        onPress={() => void flow.startSaving()}
       />
       <Dialog
         isVisible={flow.step === 'name' || isAtLimit}
         title={isAtLimit ? t('limit.message', { limit: MAX_ROUTE_COUNT }) : t('name.title')}
         message={isAtLimit ? t('limit.pendingSave', { name: flow.submittedName }) : undefined}
-        onDismiss={flow.dismiss}
+        onDismiss={flow.dismissDialog}
       >
         {isAtLimit ? (
           <>
             <Button label={t('limit.openMyRoutes')} onPress={flow.openMyRoutes} />
-            <Button variant="secondary" label={t('common:actions.cancel')} onPress={flow.dismiss} />
+            <Button
+              variant="secondary"
+              label={t('common:actions.cancel')}
+              onPress={flow.dismissDialog}
+            />
           </>
         ) : (
           <RouteNameFields
             form={form}
             isBusy={flow.isSaving}
             error={flow.error && getErrorMessage(flow.error, t('save.failed'))}
-            onSubmit={(typedName) => void flow.submit(typedName)}
-            onCancel={flow.dismiss}
+            onSubmit={(typedName) => void flow.submitName(typedName)}
+            onCancel={flow.dismissDialog}
           />
         )}
       </Dialog>
