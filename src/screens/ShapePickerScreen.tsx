@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ScrollView } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { AppText, Button, Screen, ScreenHeader } from '../components/common';
 import { DistanceControl } from '../components/shape/DistanceControl';
@@ -11,6 +11,7 @@ import { useIsOnline } from '../hooks/useIsOnline';
 import { useLayout } from '../hooks/useLayout';
 import type { RootStackScreenProps } from '../navigation/types';
 import { useSearchDraftStore } from '../stores/searchDraftStore';
+import { spacing } from '../theme';
 
 export function ShapePickerScreen({ navigation, route }: RootStackScreenProps<'ShapePicker'>) {
   const { t } = useTranslation(['planner', 'map']);
@@ -30,6 +31,7 @@ export function ShapePickerScreen({ navigation, route }: RootStackScreenProps<'S
   return (
     <Screen
       scrollRef={scrollRef}
+      contentStyle={isShort && styles.shortContent}
       header={
         <ScreenHeader
           title={t('picker.title')}
@@ -68,3 +70,7 @@ export function ShapePickerScreen({ navigation, route }: RootStackScreenProps<'S
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  shortContent: { gap: spacing.md, paddingTop: 0 },
+});

@@ -65,8 +65,10 @@ async function renderFollowing(permission = 'granted') {
 }
 
 beforeEach(() => {
+  jest.useFakeTimers();
   AppState.currentState = 'active';
 });
+afterEach(() => jest.useRealTimers());
 
 describe('panel', () => {
   it('titles a suggestion with its shape', async () => {

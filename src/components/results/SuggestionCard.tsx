@@ -5,15 +5,10 @@ import { useFormatters } from '../../hooks/useFormatters';
 import type { Suggestion } from '../../services/search/searchJob';
 import type { SuggestionMark } from '../../services/search/suggestionMarks';
 import { createThemedStyles, fontFamilies, spacing } from '../../theme';
-import { AppText, Chip, type IconName } from '../common';
+import { AppText, Chip } from '../common';
 import { MiniMap } from '../map/MiniMap';
 import { ResultCard } from './ResultCard';
 
-const MARK_ICONS: Record<SuggestionMark, IconName> = {
-  bestMatch: 'star',
-  closest: 'location',
-  upright: 'arrow-up',
-};
 const SCORE_BAR_HEIGHT = 4;
 
 interface SuggestionCardProps {
@@ -77,8 +72,6 @@ export function SuggestionCard({
               <Chip
                 key={mark}
                 label={t(`card.marks.${mark}`)}
-                // Without their icons, two chips can share a line.
-                icon={marks.length === 1 ? MARK_ICONS[mark] : undefined}
                 tone={mark === 'bestMatch' ? 'accent' : 'neutral'}
               />
             ))}
