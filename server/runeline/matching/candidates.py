@@ -11,7 +11,12 @@ from runeline.matching.extent import MAX_START_DISTANCE_M
 from runeline.matching.graph import Graph, Walk
 from runeline.matching.kernels import compile_kernel, compute_dot, square_norm
 from runeline.matching.network import SegmentFlag
-from runeline.matching.polylines import count_longest_run, mark_close_samples, resample_polyline
+from runeline.matching.polylines import (
+    count_longest_run,
+    is_simple_polyline,
+    mark_close_samples,
+    resample_polyline,
+)
 from runeline.matching.preferences import WAY_COSTS
 from runeline.matching.similarity import Similarity, SimilarityMeter
 from runeline.matching.template import Template, compute_tilt
@@ -133,12 +138,19 @@ class Evaluator:
             cost=cost,
         )
 
-    def is_recognisable(self, candidate: Candidate) -> bool:
-        """Check the distortion more thoroughly than evaluate_walk does, if it is marginal."""
-        if candidate.similarity.distortion <= HIT_DISTORTION:
-            return True
+    def is_presentable(self, candidate: Candidate) -> bool:
+        """Run the checks that are too slow for every walk.
+
+        A route may touch or cross itself, at a bridge for example, only if the outline does. A
+        marginal route must keep its likeness wherever sampling starts.
+        """
         points = self._graph.points[candidate.walk.nodes]
-        return self._meter.measure_worst_distortion(points) <= MAX_WORST_DISTORTION
+        if self._template.is_simple and not is_simple_polyline(points):
+            return False
+        return (
+            candidate.similarity.distortion <= HIT_DISTORTION
+            or self._meter.measure_worst_distortion(points) <= MAX_WORST_DISTORTION
+        )
 
 
 def mark_retraced_samples(samples: PointArray, length_m: float) -> BoolArray:

@@ -3,9 +3,15 @@
 import math
 
 import numpy as np
+import shapely
 
 from runeline.arrays import BoolArray, PointArray
 from runeline.matching.kernels import compile_kernel, square_norm
+
+
+def is_simple_polyline(polyline: PointArray) -> bool:
+    """Return whether polyline neither touches nor crosses itself, except to close."""
+    return bool(shapely.is_simple(shapely.linestrings(polyline.real, polyline.imag)))
 
 
 @compile_kernel

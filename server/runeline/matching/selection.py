@@ -77,7 +77,7 @@ def select_suggestions(candidates: list[Candidate], evaluator: Evaluator) -> lis
     valid = (candidate for candidate in candidates if candidate.is_valid)
     ranked = sorted(valid, key=lambda candidate: (not candidate.is_hit, candidate.cost))
     chosen: list[Candidate] = []
-    add_routes = partial(add_distinct, chosen, is_acceptable=evaluator.is_recognisable)
+    add_routes = partial(add_distinct, chosen, is_acceptable=evaluator.is_presentable)
     if not add_routes(ranked, Category.ANY, 1):
         return []
     # The score ignores distance and distortion, so a lesser route that outscores the best would

@@ -10,6 +10,7 @@ from runeline.matching.extent import is_closed_outline
 from runeline.matching.polylines import (
     compute_tangents,
     count_longest_run,
+    is_simple_polyline,
     mark_close_samples,
     measure_length,
     resample_polyline,
@@ -56,6 +57,8 @@ class Template:
     # Centred on the mean of the guide's points.
     outline: PointArray
     is_closed: bool
+    # False if the outline crosses itself, or comes within the contact width of itself.
+    is_simple: bool
     guide: Guide
     # The number of rotations that map the outline onto itself.
     symmetry_order: int
@@ -97,6 +100,7 @@ def build_template(outline: PointArray, contact_width: float = CONTACT_WIDTH) ->
     return Template(
         outline=outline,
         is_closed=is_closed,
+        is_simple=is_simple_polyline(outline) and not (is_looped | is_touching).any(),
         guide=Guide(
             points=points,
             tangents=tangents,

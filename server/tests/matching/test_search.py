@@ -54,6 +54,14 @@ def test_circle_is_refused_as_a_heart():
     assert build_ring(CIRCLE * 5000 / np.pi).search("heart").suggestions == []
 
 
+def test_route_that_crosses_itself_on_a_bridge_is_refused_as_a_heart():
+    heart = place_motif("heart", 5)
+    direction = (heart[13] - heart[12]) / abs(heart[13] - heart[12])
+    ramp = heart[12] + direction * np.array([40, 40 + 25j, 15 + 25j, 15 - 15j])
+
+    assert build_ring(np.insert(heart, 13, ramp), node_count=1000).search().suggestions == []
+
+
 def test_shape_beyond_two_kilometres_is_refused():
     assert build_ring(place_motif("heart", 5, centre=3000)).search().suggestions == []
 
