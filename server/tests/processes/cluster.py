@@ -57,8 +57,8 @@ class Cluster:
 
 @contextmanager
 def run_cluster():
-    # CLUSTER_USER cannot enter pytest's temporary directories.
-    with TemporaryDirectory() as directory:
+    # CLUSTER_USER cannot enter a private TMPDIR, and a socket's path must be short.
+    with TemporaryDirectory(dir="/tmp") as directory:
         if CLUSTER_USER:
             shutil.chown(directory, CLUSTER_USER)
         cluster = Cluster(directory)
