@@ -6,7 +6,8 @@ root=$(cd "$(dirname "$0")/../.." && pwd)
 python="$root/server/.venv/bin/python"
 
 if [ ! -x "$python" ]; then
-  echo "The server's packages are missing. Run \`poetry -C server install\` first." >&2
+  echo "The server's packages are missing. Run \`poetry -C server install\` first," \
+    "with no other virtual environment active." >&2
   exit 1
 fi
 
